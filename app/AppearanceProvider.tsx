@@ -1,0 +1,55 @@
+import { TamaguiProvider } from '@tamagui/core';
+import { useLocales } from 'expo-localization';
+import { NavigationBar } from 'expo-navigation-bar';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { ColorSchemeContext } from '@/hooks/useColors';
+import { logError } from '@/lib/logError';
+import type { Settings } from '@/lib/model';
+import { I18N_INSTANCES, resolveLanguage } from '@/locales/i18n';
+import { useServices } from '@/services/servicesContext';
+import { PALETTES } from '@/theme/colors';
+import { tamaguiConfig } from '@/theme/tamaguiConfig';
+
+type AppearanceProviderProps = Pick<Settings, 'theme' | 'language'> & {
+  children: ReactNode;
+};
+
+/** Applies the theme and language settings to the app and to native UI. */
+export function AppearanceProvider({
+  theme,
+  language,
+  children,
+}: AppearanceProviderProps) {
+  const { system } = useServices();
+  const i18n = I18N_INSTANCES[resolveLanguage(language, useLocales())];
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? systemScheme : theme;
+  // For both system bars, the style names the colour of the icons.
+  const barStyle = scheme === 'dark' ? 'light' : 'dark';
+
+  useLayoutEffect(() => {
+    system.setNativeTheme(theme);
+  }, [system, theme]);
+
+  useLayoutEffect(() => {
+    setBackgroundColorAsync(PALETTES[scheme].canvas).catch((error) =>
+      logError('Root background update', error)
+    );
+  }, [scheme]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>
+        <ColorSchemeContext value={scheme}>
+          <StatusBar style={barStyle} />
+          <NavigationBar style={barStyle} />
+          {children}
+        </ColorSchemeContext>
+      </TamaguiProvider>
+    </I18nextProvider>
+  );
+}

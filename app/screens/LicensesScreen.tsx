@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { LicenseList } from '@/features/settings/LicenseList';
+
+export function LicensesScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <StackHeader title={t('settings.licenses')} />
+      <LicenseList />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { ReminderList } from '@/features/reminders/ReminderList';
+
+export function RemindersScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <StackHeader title={t('reminders.title')} />
+      <ReminderList />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { View } from '@tamagui/core';
+import { Text } from '@/components/Text';
+
+const TONES = {
+  neutral: { background: 'raised', text: 'muted' },
+  accent: { background: 'accent', text: 'onAccent' },
+  accentSoft: { background: 'accentSoft', text: 'accentText' },
+  warning: { background: 'warningSoft', text: 'warning' },
+} as const;
+
+export type BadgeTone = keyof typeof TONES;
+
+export function Badge({ label, tone = 'neutral' }: { label: string; tone?: BadgeTone }) {
+  const { background, text } = TONES[tone];
+  return (
+    <View
+      backgroundColor={background}
+      borderRadius={12}
+      paddingHorizontal={8}
+      paddingVertical={2}
+      maxWidth="100%"
+    >
+      <Text variant="smallStrong" color={text}>
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { View } from '@tamagui/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ColumnChart } from '@/components/charts/ColumnChart';
+import { FittedText } from '@/components/FittedText';
+import { SplitRow } from '@/components/layout/SplitRow';
+import { Text } from '@/components/Text';
+import { useColors } from '@/hooks/useColors';
+import { useCardInnerWidth } from '@/hooks/useContentWidth';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import type { IsoMonth } from '@/lib/model';
+import { formatKrw } from '@/lib/money';
+import type { MonthTotal, YearSummary } from '@/lib/totals';
+
+interface YearChartProps {
+  summary: YearSummary;
+  maxBarHeight: number;
+}
+
+/** Twelve monthly totals. The heaviest month is highlighted until another is tapped. */
+export function YearChart({ summary, maxBarHeight }: YearChartProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const width = useCardInnerWidth();
+  const { formatDate, formatNarrowMonth } = useDateFormat();
+  const { months, totalKrw, averageKrw } = summary;
+  const [tappedMonth, setTappedMonth] = useState<IsoMonth | null>(null);
+
+  const highlighted =
+    months.find(({ month }) => month === tappedMonth) ??
+    months.reduce((heaviest, entry) =>
+      entry.totalKrw > heaviest.totalKrw ? entry : heaviest
+    );
+  const describeMonth = (entry: MonthTotal) =>
+    `${formatDate(entry.month, 'shortMonthYear')} · ${formatKrw(entry.totalKrw)}`;
+
+  const columns = months.map((entry) => ({
+    key: entry.month,
+    value: entry.totalKrw,
+    color: entry === highlighted ? colors.chartAccent : colors.inactive,
+    label: formatNarrowMonth(entry.month),
+    accessibleLabel: describeMonth(entry),
+    onPress: () => setTappedMonth(entry.month),
+  }));
+
+  return (
+    <View gap={8}>
+      <SplitRow>
+        <FittedText fontSize={22} maxWidth={width}>
+          {formatKrw(totalKrw)}
+        </FittedText>
+        <View alignItems="flex-end" marginLeft="auto" flexShrink={1}>
+          <Text variant="small">
+            {t('common.monthlyAverage', { amount: formatKrw(averageKrw) })}
+          </Text>
+          <Text variant="smallStrong" color="accentText">
+            {describeMonth(highlighted)}
+          </Text>
+        </View>
+      </SplitRow>
+      <ColumnChart columns={columns} width={width} maxBarHeight={maxBarHeight} />
+    </View>
+  );
+}

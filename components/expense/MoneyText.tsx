@@ -1,0 +1,22 @@
+import { Text } from '@/components/Text';
+import type { Money } from '@/lib/model';
+import { formatKrwEstimate, formatMoney } from '@/lib/money';
+import { useSetting } from '@/store/householdContext';
+
+/** Shows `₩13,500`, or `$10.00 (≈₩13,500)` with the estimate de-emphasized. */
+export function MoneyText({ money, isDimmed }: { money: Money; isDimmed?: boolean }) {
+  const usdKrwRate = useSetting('usdKrwRate');
+  return (
+    <Text
+      variant="bodyStrong"
+      color={isDimmed ? 'muted' : 'text'}
+      textAlign="right"
+      maxWidth="100%"
+    >
+      {formatMoney(money)}
+      {money.currency === 'USD' && (
+        <Text variant="caption">{` (${formatKrwEstimate(money, usdKrwRate)})`}</Text>
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,36 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { useScrollContentStyle } from '@/components/layout/useScrollContentStyle';
+
+// By default FlashList follows the first visible item when the order changes.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface ScreenListProps<Item> extends FlashListProps<Item> {
+  /** The list scrolls to the top when this value changes. */
+  scrollResetKey?: string;
+}
+
+export function ScreenList<Item>({
+  scrollResetKey,
+  ...listProps
+}: ScreenListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const contentStyle = useScrollContentStyle();
+
+  useEffect(() => {
+    if (scrollResetKey === undefined) return;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      contentContainerStyle={contentStyle}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet, type SheetProps } from '@/components/sheet/Sheet';
+import { SheetButton, SheetCloseButton } from '@/components/sheet/SheetButton';
+import type { SheetAction } from '@/components/sheet/useSheetAction';
+
+interface ConfirmSheetProps extends SheetProps {
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: SheetAction;
+  /** Rendered above the buttons. */
+  children?: ReactNode;
+}
+
+/** Asks before a destructive action. */
+export function ConfirmSheet(props: ConfirmSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...props}>
+      {props.children}
+      <SheetButton tone="danger" label={props.confirmLabel} action={props.onConfirm} />
+      <SheetCloseButton
+        tone="secondary"
+        label={props.cancelLabel ?? t('common.cancel')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { useEffect, useRef, useState } from 'react';
+import { ControlPanel, type PhoneSnapshot } from '@/dev/ControlPanel';
+
+const POLL_INTERVAL_MS = 300;
+
+/** The app in a phone-sized frame beside its controls. An iframe gives it its own window. */
+export function Workbench() {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [snapshot, setSnapshot] = useState<PhoneSnapshot | null>(null);
+
+  useEffect(() => {
+    const timer = setInterval(() => {
+      const phone = frameRef.current?.contentWindow?.window;
+      setSnapshot(
+        phone?.devControls ? { phone, time: phone.devControls.getTime() } : null
+      );
+    }, POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <div className="workbench">
+      <iframe ref={frameRef} title="Jeonnal" src={location.pathname} />
+      <aside className="panel">
+        <h1>Jeonnal preview</h1>
+        <p>The app runs on its real database. Notifications are simulated.</p>
+        {snapshot && <ControlPanel {...snapshot} />}
+      </aside>
+    </div>
+  );
+}

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+
+export function NoExpenses() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState title={t('expenses.emptyTitle')} message={t('expenses.emptyMessage')}>
+      <Button
+        label={t('expenses.addFromPresets')}
+        onPress={() => navigation.navigate('AddExpense', { mode: 'presets' })}
+      />
+      <Button
+        tone="secondary"
+        label={t('expenses.addManually')}
+        onPress={() => navigation.navigate('AddExpense', { mode: 'manual' })}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,36 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '@/components/button/PillButton';
+import { OptionSheet } from '@/components/sheet/OptionSheet';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { joinLabels } from '@/lib/text';
+import { SORT_ORDERS, setSortOrder, useViewStore } from '@/store/viewStore';
+
+export function SortButton() {
+  const { t } = useTranslation();
+  const sortOrder = useViewStore((state) => state.sortOrder);
+  const sheet = useDisclosure();
+  const label = t(`expenses.sortShort.${sortOrder}`);
+  return (
+    <>
+      <PillButton
+        leadingIcon={ArrowUpDown}
+        label={label}
+        aria-label={joinLabels(label, t('expenses.sortBy'))}
+        onPress={sheet.open}
+      />
+      {sheet.isOpen && (
+        <OptionSheet
+          title={t('expenses.sortBy')}
+          options={SORT_ORDERS.map((value) => ({
+            value,
+            label: t(`expenses.sort.${value}`),
+          }))}
+          value={sortOrder}
+          onSelect={setSortOrder}
+          onClose={sheet.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { findPreset } from '@/data/presetCatalog';
+import { getPresetSearchText } from '@/features/presets/presetList';
+import { getCalendarMonth, toMonthIndex } from '@/lib/dates';
+import { type ExpenseStatus, getExpenseStatus, getRegularPrice } from '@/lib/lifecycle';
+import { memoizeByReference } from '@/lib/memoizeByReference';
+import type { Expense, IsoDate, IsoMonth, Money } from '@/lib/model';
+import { convertToKrw } from '@/lib/money';
+import { findNextPayment, getPayment } from '@/lib/payments';
+import { createSearchText, searchItems } from '@/lib/search';
+import type { ExpenseFilters } from '@/store/viewStore';
+
+export interface ExpenseListEntry {
+  expense: Expense;
+  status: ExpenseStatus;
+  /** The date of the payment in the filtered month or, without one, of the next payment. */
+  date: IsoDate | null;
+  /** The price of that payment, or the regular price if there is none. */
+  price: Money | null;
+  priceKrw: number;
+}
+
+interface EntryOptions {
+  today: IsoDate;
+  month: IsoMonth | null;
+  usdKrwRate: number;
+}
+
+export function createListEntry(
+  expense: Expense,
+  { today, month, usdKrwRate }: EntryOptions
+): ExpenseListEntry {
+  const nextPayment = findNextPayment(expense, today, usdKrwRate);
+  const payment =
+    month === null
+      ? nextPayment
+      : getPayment(expense, getCalendarMonth(toMonthIndex(month)), usdKrwRate);
+  const price = payment ?? getRegularPrice(expense, nextPayment, today);
+  return {
+    expense,
+    status: getExpenseStatus(expense, nextPayment, today),
+    date: payment?.date ?? null,
+    price,
+    priceKrw: price ? convertToKrw(price, usdKrwRate) : 0,
+  };
+}
+
+/** An expense that still has its preset's name is also found by the preset's other names. */
+const getSearchText = memoizeByReference(({ name, memo, presetKey }: Expense) => {
+  const ownText = createSearchText([name, memo]);
+  const preset = findPreset(presetKey);
+  const hasPresetName = preset && (name === preset.name || name === preset.nameKo);
+  return hasPresetName ? `${ownText}\n${getPresetSearchText(preset)}` : ownText;
+});
+
+function matchesGroup<Value>(selectedValues: Value[], value: Value): boolean {
+  return selectedValues.length === 0 || selectedValues.includes(value);
+}
+
+export function filterEntries(
+  entries: readonly ExpenseListEntry[],
+  filters: ExpenseFilters
+): readonly ExpenseListEntry[] {
+  const chipMatches = entries.filter(
+    ({ expense, date }) =>
+      (filters.month === null || date !== null) &&
+      matchesGroup(filters.kinds, expense.kind) &&
+      matchesGroup(filters.categoryIds, expense.categoryId) &&
+      matchesGroup(filters.paymentMethodIds, expense.paymentMethodId)
+  );
+  return searchItems(chipMatches, filters.query, ({ expense }) => getSearchText(expense));
+}

@@ -1,0 +1,66 @@
+import { View } from '@tamagui/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExpenseTile } from '@/components/expense/ExpenseTile';
+import { SwitchRow } from '@/components/form/SwitchRow';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { ListCell } from '@/components/list/ListCell';
+import { useReminderState } from '@/features/reminders/ReminderProvider';
+import { ReminderSettings } from '@/features/reminders/ReminderSettings';
+import { ReminderStatusCard } from '@/features/reminders/ReminderStatusCard';
+import { useReminderFormat } from '@/features/reminders/useReminderFormat';
+import { useReminderTiming } from '@/features/reminders/useReminderTiming';
+import { useSetReminder } from '@/features/reminders/useSetReminder';
+import type { Payment } from '@/lib/payments';
+import { useExpenses } from '@/store/householdContext';
+import { CARD_GAP } from '@/theme/metrics';
+
+function ReminderListRow({ payment: { expense, date } }: { payment: Payment }) {
+  const { t } = useTranslation();
+  const { formatFireTime } = useReminderFormat();
+  const setReminder = useSetReminder(expense.id);
+  const isScheduled = useReminderState(
+    ({ notificationIds }) => expense.id in notificationIds
+  );
+  const scheduleText = isScheduled ? formatFireTime(date) : t('reminders.notScheduled');
+
+  return (
+    <SwitchRow
+      leading={<ExpenseTile expense={expense} />}
+      label={expense.name}
+      description={expense.reminderOn ? scheduleText : t('reminders.off')}
+      isOn={expense.reminderOn}
+      onChange={setReminder}
+    />
+  );
+}
+
+export function ReminderList() {
+  const { t } = useTranslation();
+  const expenses = useExpenses();
+  const timing = useReminderTiming();
+  const payments = useMemo(
+    () => timing.listRemindablePayments(expenses),
+    [expenses, timing]
+  );
+
+  return (
+    <ScreenList
+      data={payments}
+      keyExtractor={({ expense }) => expense.id}
+      renderItem={({ item, index }) => (
+        <ListCell isFirst={index === 0} isLast={index === payments.length - 1}>
+          <ReminderListRow payment={item} />
+        </ListCell>
+      )}
+      ListHeaderComponent={
+        <View gap={CARD_GAP} paddingBottom={8}>
+          <ReminderStatusCard />
+          <ReminderSettings />
+          {payments.length > 0 && <SectionHeader title={t('reminders.scheduled')} />}
+        </View>
+      }
+    />
+  );
+}

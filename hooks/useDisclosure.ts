@@ -1,0 +1,9 @@
+import { useCallback, useState } from 'react';
+
+/** Holds whether a sheet or a collapsible section is open. */
+export function useDisclosure(isInitiallyOpen = false) {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const open = useCallback(() => setIsOpen(true), []);
+  const close = useCallback(() => setIsOpen(false), []);
+  return { isOpen, open, close };
+}

@@ -1,0 +1,31 @@
+// Collects the licences of the packages whose code, fonts or icons ship in the app.
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { dependencies } from '@/package.json';
+
+function readLicenseText(packageDirectory: string): string | undefined {
+  const licensePath = [packageDirectory, path.join(packageDirectory, 'dist')]
+    .filter((directory) => existsSync(directory))
+    .flatMap((directory) =>
+      readdirSync(directory).map((name) => path.join(directory, name))
+    )
+    .find((filePath) => /^licen[cs]e/i.test(path.basename(filePath)));
+  // Unwraps the paragraphs, which are hard-wrapped wider than a phone.
+  return (
+    licensePath &&
+    readFileSync(licensePath, 'utf8')
+      .replace(/(?<=\S) *\r?\n *(?=\S)/g, ' ')
+      .trim()
+  );
+}
+
+const licenses = [...Object.keys(dependencies), 'simple-icons'].sort().map((name) => {
+  const packageDirectory = path.join('node_modules', name);
+  const manifest = JSON.parse(
+    readFileSync(path.join(packageDirectory, 'package.json'), 'utf8')
+  );
+  const text = readLicenseText(packageDirectory) ?? manifest.homepage ?? '';
+  return { name, license: manifest.license ?? text.split(/\s/)[0], text };
+});
+
+writeFileSync('data/licenses.json', `${JSON.stringify(licenses, null, 2)}\n`);
