@@ -5,6 +5,8 @@ export const Text = styled(BaseText, {
   fontFamily: 'body',
   fontSize: 15,
   lineHeight: '20px',
+  textAlign: 'left',
+  lineBreakStrategyIOS: 'hangul-word',
 
   variants: {
     variant: {

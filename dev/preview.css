@@ -1,3 +1,13 @@
+/* Breaks Korean lines between words, as the app does on iOS. */
+#root {
+  word-break: keep-all;
+}
+
+/* Unlike a phone, a browser scrolls `overflow: hidden` to reveal a focused input. */
+#root [role="dialog"] > div {
+  overflow: clip;
+}
+
 .workbench,
 .second-tab,
 .system-overlay {

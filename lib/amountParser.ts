@@ -36,6 +36,7 @@ const NUMBER_PATTERNS = [
   /^([1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](\d*))?$/, // 1 234,56
   /^(?=.*\d)(\d*)(?:[.,](\d*))?$/, // 1234.56 and 9,99
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/, // 1.234,56
+  /^([1-9]\d{0,2}(?:,\d{3})+),(\d{1,2})$/, // 1234,56 after live grouping
 ];
 
 function normalizeAmountText(text: string): string {
@@ -83,7 +84,7 @@ function findSyntaxError(numberText: string, currency: Currency): AmountError | 
   if (/^[-−–]/.test(numberText)) return 'notPositive';
   if (/\d.*[~〜∼–-].*\d/.test(numberText)) return 'range';
   // `13,00` won is a mistyped `13,000`, not 13 won with a decimal comma.
-  if (currency === 'KRW' && /^\d{1,3},(\d{1,2}|\d{4,})$/.test(numberText)) {
+  if (currency === 'KRW' && /^\d{1,3}(,\d{3})*,(\d{1,2}|\d{4,})$/.test(numberText)) {
     return 'misplacedComma';
   }
   return null;

@@ -40,7 +40,7 @@ export const en = {
     expenseCount_other: '{{count}} expenses',
     paymentCount_one: '{{count}} payment',
     paymentCount_other: '{{count}} payments',
-    monthlyAverage: '{{amount}} a month',
+    monthlyAverage: 'Monthly average {{amount}}',
     categories: {
       subscriptions: 'Subscriptions',
       housing: 'Housing',

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -52,6 +52,10 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
 
+  // Stable callbacks, because Swipeable rebuilds its gestures when they change.
+  const handleOpen = useCallback(() => setOpenItemId(itemId), [itemId]);
+  const handleClose = useCallback(() => setOpenItemId(null), []);
+
   useEffect(() => {
     const isRecycledWhileOpen = openItemId !== null && openItemId !== itemId;
     if (!isRecycledWhileOpen) return;
@@ -81,8 +85,8 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps) {
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setOpenItemId(itemId)}
-      onSwipeableClose={() => setOpenItemId(null)}
+      onSwipeableOpenStartDrag={handleOpen}
+      onSwipeableClose={handleClose}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
       {children}

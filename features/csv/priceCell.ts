@@ -22,9 +22,10 @@ export function detectAmountDefaults(header: string, preamble: string): AmountDe
 
 function parseCurrencyCell(cell: string): Currency | null {
   if (cell === '') return null;
-  const currency = cell === '원화' ? 'KRW' : detectCurrency(cell);
-  if (!currency) throw new RowError('csv.rowErrors.unsupportedCurrency', cell);
-  return currency;
+  const text = cell.normalize('NFKC').replace(/\s/g, '');
+  if (/^(krw|won|₩|\\|원|원화)$/i.test(text)) return 'KRW';
+  if (/^(usd|(us)?(\$|dollars?)|(미국)?달러)$/i.test(text)) return 'USD';
+  throw new RowError('csv.rowErrors.unsupportedCurrency', cell);
 }
 
 export function parsePriceCells(

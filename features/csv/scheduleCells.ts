@@ -59,6 +59,11 @@ function parseDueDayCell(cell: string, order: DateOrder): DueDay | null {
   return { ...toDueDay(yearlessDate), date: undefined };
 }
 
+/** Returns the cycle word of a billing day such as `매년 3월 12일`, or an empty string. */
+function getIntervalPrefix(billingDayCell: string): string {
+  return /^[가-힣]+(?=\s*\d)/.exec(billingDayCell)?.[0] ?? '';
+}
+
 /** Delays the start of `expense` until its cycle has a payment in `dueMonth`. */
 function alignStartDate(
   expense: Expense,
@@ -100,7 +105,9 @@ export function applyScheduleCells(
   const recurring: Expense = {
     ...expense,
     billingDay,
-    intervalMonths: parseIntervalCell(cells.interval),
+    intervalMonths: parseIntervalCell(
+      cells.interval || getIntervalPrefix(cells.billingDay)
+    ),
     startDate:
       givenStartDate ?? (dueDate ? getFirstDate(getMonth(dueDate)) : expense.startDate),
     endDate: parseDateCell(cells.endDate, order),

@@ -49,7 +49,7 @@ export function PaymentSections({ expense }: { expense: Expense & Terms }) {
         detail={past.length > 0 ? historySummary : undefined}
       />
       {past.length > 0 ? (
-        <DueEntryList entries={past} initialCount={12} onSelect={setSelectedEntry} />
+        <DueEntryList entries={past} initialCount={6} onSelect={setSelectedEntry} />
       ) : (
         <EmptyCard message={t('detail.noHistory')} />
       )}

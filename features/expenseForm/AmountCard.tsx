@@ -1,4 +1,5 @@
 import { XStack } from '@tamagui/stacks';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFittedFontSize } from '@/components/FittedText';
@@ -9,10 +10,11 @@ import { useAmountInput } from '@/components/form/useAmountInput';
 import { FOCUS_RING_WIDTH, useFocusRing } from '@/components/form/useFocusRing';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
+import type { FormValues } from '@/features/expenseForm/formSchema';
 import { useFormField } from '@/features/expenseForm/useFormField';
 import { useCardInnerWidth } from '@/hooks/useContentWidth';
 import { detectCurrency, parseAmount } from '@/lib/amountParser';
-import { CURRENCIES } from '@/lib/model';
+import { CURRENCIES, type Currency } from '@/lib/model';
 import { CURRENCY_SYMBOLS, formatKrwEstimate } from '@/lib/money';
 import { useSetting } from '@/store/householdContext';
 import { FONT_FAMILIES } from '@/theme/fonts';
@@ -24,10 +26,8 @@ export function AmountCard({ autoFocus }: { autoFocus: boolean }) {
   const { t } = useTranslation();
   const usdKrwRate = useSetting('usdKrwRate');
   const amountField = useFormField('amountText');
-  const { value: currency, setValue: setCurrency } = useFormField(
-    'currency',
-    amountField.value === '' ? undefined : 'amountText'
-  );
+  const { value: currency, setValue: setCurrency } = useFormField('currency');
+  const { trigger } = useFormContext<FormValues>();
   const focusRing = useFocusRing(Boolean(amountField.error));
   const inputProps = useAmountInput(
     amountField.value,
@@ -39,6 +39,11 @@ export function AmountCard({ autoFocus }: { autoFocus: boolean }) {
   const inputWidth = useCardInnerWidth() - CURRENCY_CONTROL_WIDTH;
   const fontSize = useFittedFontSize(symbol + amountField.value, 32, inputWidth);
   const parsed = parseAmount(amountField.value, currency);
+
+  function selectCurrency(selectedCurrency: Currency) {
+    setCurrency(selectedCurrency);
+    if (amountField.value !== '') trigger('amountText');
+  }
 
   return (
     <Card
@@ -73,7 +78,7 @@ export function AmountCard({ autoFocus }: { autoFocus: boolean }) {
             label: t(`expense.currency.${value}`),
           }))}
           value={currency}
-          onChange={setCurrency}
+          onChange={selectCurrency}
         />
       </XStack>
       {currency === 'USD' && parsed.ok && (

@@ -22,7 +22,7 @@ function GroupRow(props: { groupType: GroupType; group: LabeledGroup }) {
   const editorSheet = useDisclosure();
   const deleteSheet = useDisclosure();
   return (
-    <XStack alignItems="center" gap={4} marginRight={builtIn ? 0 : -12}>
+    <XStack alignItems="center" gap={4} marginRight={builtIn ? 0 : -10}>
       <View flex={1}>
         <LinkRow
           leading={<ColorDot color={color} size={14} />}

@@ -4,7 +4,7 @@ import {
   createReminderTiming,
   type ReminderTimingInput,
 } from '@/features/reminders/reminderTiming';
-import { toIsoDate } from '@/lib/dates';
+import { addDays, toIsoDate } from '@/lib/dates';
 import type { Expense, IsoDate } from '@/lib/model';
 import { formatMoneyWithKrw } from '@/lib/money';
 import { comparePayments, findFollowingPayment, type Payment } from '@/lib/payments';
@@ -52,7 +52,10 @@ function allocateSlots(
     payments.flatMap(
       (payment) => findFollowingPayment(payment, settings.usdKrwRate) ?? []
     );
-  const horizonDate = toIsoDate(dayjs(now).add(STANDBY_HORIZON_MONTHS, 'month').toDate());
+  const lastFireDate = toIsoDate(
+    dayjs(now).add(STANDBY_HORIZON_MONTHS, 'month').toDate()
+  );
+  const horizonDate = addDays(lastFireDate, 1);
   // One slot is reserved for the final notice.
   const usableSlotCount = capacity - 1;
 
