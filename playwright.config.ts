@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from '@/test/support/chromium';
 
 const PORT = 4173;
+const TIME_ZONE = 'Asia/Seoul';
+
+// Test data is built in Node, whose calendar day must be the browser's.
+process.env.TZ = TIME_ZONE;
 
 export default defineConfig({
   testMatch: '*.spec.ts',
@@ -14,7 +18,7 @@ export default defineConfig({
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
-    timezoneId: 'Asia/Seoul',
+    timezoneId: TIME_ZONE,
     actionTimeout: 20_000,
     launchOptions: getChromiumLaunchOptions(),
   },

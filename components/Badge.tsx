@@ -10,7 +10,12 @@ const TONES = {
 
 export type BadgeTone = keyof typeof TONES;
 
-export function Badge({ label, tone = 'neutral' }: { label: string; tone?: BadgeTone }) {
+export interface BadgeProps {
+  label: string;
+  tone?: BadgeTone;
+}
+
+export function Badge({ label, tone = 'neutral' }: BadgeProps) {
   const { background, text } = TONES[tone];
   return (
     <View

@@ -1,8 +1,8 @@
 import * as simpleIcons from 'simple-icons';
 import * as z from 'zod';
-import brandGlyphs from '@/data/brandGlyphs.json';
 import { BUILT_IN_CATEGORIES } from '@/data/categories';
 import { PRESET_GROUPS, PRESETS } from '@/data/presetCatalog';
+import tileGlyphs from '@/data/tileGlyphs.json';
 import { CURRENCIES, INTERVAL_MONTHS } from '@/lib/model';
 
 const CATEGORY_IDS = BUILT_IN_CATEGORIES.map(({ id }) => id);
@@ -50,5 +50,5 @@ test('the bundled glyphs are the used simple-icons that have no licence of their
     slug,
     icons.find((icon) => icon.slug === slug).path,
   ]);
-  expect(brandGlyphs).toEqual(Object.fromEntries(expectedEntries));
+  expect(tileGlyphs.brand).toEqual(Object.fromEntries(expectedEntries));
 });

@@ -3,6 +3,13 @@
   word-break: keep-all;
 }
 
+/* A covered screen keeps its size on a phone. At size 0, FlashList renders every row. */
+#root [aria-hidden="true"][style*="display: none"] {
+  /* biome-ignore lint/complexity/noImportantStyles: overrides the navigator's inline style */
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Unlike a phone, a browser scrolls `overflow: hidden` to reveal a focused input. */
 #root [role="dialog"] > div {
   overflow: clip;

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '@/components/button/Touchable';
 import { FittedText } from '@/components/FittedText';
 import { Text } from '@/components/Text';
+import { joinLabels } from '@/lib/text';
 import { GRID_MAX_FONT_SCALE } from '@/theme/metrics';
 
 const MAX_BAR_WIDTH = 60;
@@ -16,7 +17,8 @@ interface Column {
   value: number;
   color: string;
   label: string;
-  accessibleLabel: string;
+  /** Defaults to `label` and `valueLabel`. */
+  accessibleLabel?: string;
   /** Shown above the bar. */
   valueLabel?: string;
   onPress: () => void;
@@ -60,10 +62,18 @@ export function ColumnChart({ columns, width, maxBarHeight }: ColumnChartProps) 
       {columns.map(({ key, value, label, valueLabel, accessibleLabel, onPress }) => (
         <Touchable
           key={key}
-          label={accessibleLabel}
+          label={accessibleLabel ?? joinLabels(label, valueLabel)}
           onPress={onPress}
           style={styles.column}
         >
+          <Text
+            variant="small"
+            textAlign="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          >
+            {label}
+          </Text>
           <View style={[styles.plot, { height: plotHeight }]}>
             {valueLabel !== undefined && (
               <View style={{ marginBottom: getBarHeight(value) + 4 }}>
@@ -73,14 +83,6 @@ export function ColumnChart({ columns, width, maxBarHeight }: ColumnChartProps) 
               </View>
             )}
           </View>
-          <Text
-            variant="small"
-            textAlign="center"
-            numberOfLines={2}
-            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-          >
-            {label}
-          </Text>
         </Touchable>
       ))}
     </View>
@@ -89,6 +91,12 @@ export function ColumnChart({ columns, width, maxBarHeight }: ColumnChartProps) 
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
-  column: { flex: 1, gap: 4 },
+  // Reversed, so that a column's label precedes its value in reading order.
+  column: {
+    flex: 1,
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    gap: 4,
+  },
   plot: { alignItems: 'center', justifyContent: 'flex-end' },
 });

@@ -12,6 +12,7 @@ export function MoneyText({ money, isDimmed }: { money: Money; isDimmed?: boolea
       color={isDimmed ? 'muted' : 'text'}
       textAlign="right"
       maxWidth="100%"
+      marginLeft="auto"
     >
       {formatMoney(money)}
       {money.currency === 'USD' && (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { Badge, type BadgeProps } from '@/components/Badge';
 import { Touchable } from '@/components/button/Touchable';
 import { ExpenseSummary } from '@/components/expense/ExpenseSummary';
 import { MoneyText } from '@/components/expense/MoneyText';
@@ -12,7 +12,7 @@ import { useSetting } from '@/store/householdContext';
 interface PaymentRowProps {
   payment: Payment;
   caption: string;
-  badge?: ReactNode;
+  badge?: BadgeProps;
 }
 
 /** A row that opens the Detail screen of the payment's expense. */
@@ -22,19 +22,24 @@ export function PaymentRow({ payment, caption, badge }: PaymentRowProps) {
   const { expense } = payment;
   return (
     <Touchable
-      label={joinLabels(expense.name, caption, formatMoneyWithKrw(payment, usdKrwRate))}
+      label={joinLabels(
+        expense.name,
+        caption,
+        formatMoneyWithKrw(payment, usdKrwRate),
+        badge?.label
+      )}
       onPress={() => navigation.navigate('ExpenseDetail', { expenseId: expense.id })}
     >
       <ExpenseSummary
         expense={expense}
         details={
-          <Text variant="caption" flexShrink={1}>
+          <Text variant="caption" flexShrink={1} numberOfLines={2}>
             {caption}
           </Text>
         }
       >
         <MoneyText money={payment} />
-        {badge}
+        {badge && <Badge {...badge} />}
       </ExpenseSummary>
     </Touchable>
   );

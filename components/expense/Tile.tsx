@@ -3,12 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { TILE_ICONS } from '@/components/expense/tileIcons';
 import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import brandGlyphs from '@/data/brandGlyphs.json';
 import type { Mark } from '@/data/presetCatalog';
+import tileGlyphs from '@/data/tileGlyphs.json';
 import { useColors } from '@/hooks/useColors';
-
-const BRAND_PATHS: Record<string, string> = brandGlyphs;
 
 type TileProps = Mark & { size: number };
 
@@ -16,27 +13,15 @@ function Glyph({ type, value, size }: TileProps) {
   const colors = useColors();
   const glyphSize = Math.round(size * 0.52);
 
-  if (type === 'brand') {
-    return (
-      <Svg width={glyphSize} height={glyphSize} viewBox="0 0 24 24">
-        <Path d={BRAND_PATHS[value]} fill={colors.onMark} />
-      </Svg>
-    );
-  }
   if (type === 'icon') {
     const icon = TILE_ICONS[value];
     return icon && <Icon icon={icon} color="onMark" size={glyphSize} />;
   }
+  const paths: Record<string, string> = tileGlyphs[type];
   return (
-    <Text
-      allowFontScaling={false}
-      fontFamily="heading"
-      fontSize={Math.round(size * 0.44)}
-      lineHeight={`${size}px`}
-      color="onMark"
-    >
-      {value}
-    </Text>
+    <Svg width={glyphSize} height={glyphSize} viewBox="0 0 24 24">
+      <Path d={paths[value]} fill={colors.onMark} />
+    </Svg>
   );
 }
 

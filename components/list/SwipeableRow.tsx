@@ -89,12 +89,13 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps) {
       onSwipeableClose={handleClose}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
-      {children}
+      <View style={openItemId !== null && styles.untouchable}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
   actions: { flexDirection: 'row' },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
 });

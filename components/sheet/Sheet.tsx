@@ -2,7 +2,14 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { XStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
@@ -40,11 +47,13 @@ export function Sheet(props: SheetProps & { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  const [isClosing, setIsClosing] = useState(false);
 
   const closeSheet = useCallback(() => {
     Keyboard.dismiss();
     // Unlike close, forceClose is not interrupted by a keyboard or layout change.
     sheetRef.current?.forceClose();
+    setIsClosing(true);
   }, []);
   const isCovered = useIsCoveredBySheet(closeSheet);
 
@@ -61,6 +70,14 @@ export function Sheet(props: SheetProps & { children: ReactNode }) {
       subscription.remove();
     };
   }, [closeSheet]);
+
+  // BottomSheet never calls onClose if it is closed before it has started to open.
+  const finishClosing = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!isClosing) return;
+    const timer = setTimeout(() => finishClosing(), ANIMATION.duration);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
 
   return (
     <Portal>

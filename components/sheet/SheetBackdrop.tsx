@@ -13,12 +13,17 @@ export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps) {
     opacity: interpolate(animatedIndex.value, [-1, 0], [0, 1], 'clamp'),
   }));
 
+  // The second tap of a double tap lands here while the sheet is still opening.
+  function handlePress() {
+    if (animatedIndex.get() > -0.01) closeSheet();
+  }
+
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
-      <BlurView intensity={16} tint={colorScheme} style={StyleSheet.absoluteFill} />
+      <BlurView intensity={24} tint={colorScheme} style={StyleSheet.absoluteFill} />
       <Pressable
         tabIndex={-1}
-        onPress={closeSheet}
+        onPress={handlePress}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
     </Animated.View>

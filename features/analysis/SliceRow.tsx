@@ -7,11 +7,15 @@ import { Icon } from '@/components/Icon';
 import { SplitRow } from '@/components/layout/SplitRow';
 import { Text } from '@/components/Text';
 import type { Slice } from '@/features/analysis/useBreakdown';
+import { joinLabels } from '@/lib/text';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
 export function SliceRow({ slice, children }: { slice: Slice; children?: ReactNode }) {
   return (
-    <Touchable label={slice.accessibleLabel} onPress={slice.onPress}>
+    <Touchable
+      label={joinLabels(slice.label, slice.shareLabel, slice.valueLabel)}
+      onPress={slice.onPress}
+    >
       <XStack minHeight={MIN_TOUCH_SIZE} alignItems="center" gap={10} paddingVertical={4}>
         <ColorDot color={slice.color} size={10} />
         <SplitRow flex={1}>

@@ -3,7 +3,6 @@ import { useGroups } from '@/hooks/useGroups';
 import { useMonthPayments } from '@/hooks/useMonthPayments';
 import type { IsoMonth } from '@/lib/model';
 import { formatKrw } from '@/lib/money';
-import { joinLabels } from '@/lib/text';
 import { sumPayments, sumPaymentsBy } from '@/lib/totals';
 import { type ExpenseFilters, replaceFilters } from '@/store/viewStore';
 
@@ -15,7 +14,6 @@ export interface Slice {
   value: number;
   valueLabel: string;
   shareLabel: string;
-  accessibleLabel: string;
   onPress: () => void;
 }
 
@@ -51,7 +49,6 @@ export function useBreakdown(month: IsoMonth) {
       value: totalKrw,
       valueLabel,
       shareLabel,
-      accessibleLabel: joinLabels(label, shareLabel, valueLabel),
       onPress: () => {
         replaceFilters({ ...filters, month });
         navigation.navigate('Tabs', { screen: 'Expenses' });

@@ -41,9 +41,10 @@ export function BudgetCard({ spentKrw }: { spentKrw: number }) {
   const spentText = t('dashboard.spent', { amount: formatKrw(spentKrw) });
   const budgetText = `${t('dashboard.budget')} ${formatKrw(budgetKrw)}`;
   const label = joinLabels(
-    budgetText,
+    t('dashboard.budget'),
+    `${t('dashboard.remaining')} ${remainingText}`,
     spentText,
-    `${t('dashboard.remaining')} ${remainingText}`
+    budgetText
   );
 
   return (

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CountdownBadge } from '@/components/expense/CountdownBadge';
 import { PaymentRow } from '@/components/expense/PaymentRow';
+import { useCountdownBadge } from '@/components/expense/useCountdownBadge';
 import { EmptyCard } from '@/components/feedback/EmptyCard';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { RowGroup } from '@/components/list/RowGroup';
@@ -15,6 +15,7 @@ const UPCOMING_COUNT = 5;
 export function UpcomingPayments() {
   const { t } = useTranslation();
   const { formatNearDate } = useDateFormat();
+  const getCountdownBadge = useCountdownBadge();
   const expenses = useExpenses();
   const today = useToday();
   const usdKrwRate = useSetting('usdKrwRate');
@@ -35,7 +36,7 @@ export function UpcomingPayments() {
               key={`${payment.expense.id}:${payment.date}`}
               payment={payment}
               caption={formatNearDate(payment.date, 'weekdayMonthDay')}
-              badge={<CountdownBadge date={payment.date} />}
+              badge={getCountdownBadge(payment.date)}
             />
           ))}
         </RowGroup>

@@ -29,7 +29,7 @@ function DueEntryRow({ entry, onPress }: { entry: DueEntry; onPress: () => void 
   const amountText = payment && formatMoneyWithKrw(payment, usdKrwRate);
 
   return (
-    <Touchable label={joinLabels(dateText, amountText, ...badges)} onPress={onPress}>
+    <Touchable label={joinLabels(dateText, ...badges, amountText)} onPress={onPress}>
       <Row label={dateText} accessory={<Icon icon={ChevronRight} size={16} />}>
         <XStack flexGrow={1} flexShrink={1} flexWrap="wrap" gap={4}>
           {badges.map((badge) => (

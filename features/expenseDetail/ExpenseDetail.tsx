@@ -1,7 +1,8 @@
 import { XStack } from '@tamagui/stacks';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
-import { CountdownBadge } from '@/components/expense/CountdownBadge';
+import { Badge } from '@/components/Badge';
+import { useCountdownBadge } from '@/components/expense/useCountdownBadge';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Row } from '@/components/list/Row';
 import { RowGroup } from '@/components/list/RowGroup';
@@ -22,6 +23,7 @@ import { useSetting } from '@/store/householdContext';
 export function ExpenseDetail({ expense }: { expense: Expense }) {
   const { t } = useTranslation();
   const { formatNearDate } = useDateFormat();
+  const getCountdownBadge = useCountdownBadge();
   const setReminder = useSetReminder(expense.id);
   const nextPayment = findNextPayment(expense, useToday(), useSetting('usdKrwRate'));
 
@@ -33,7 +35,7 @@ export function ExpenseDetail({ expense }: { expense: Expense }) {
           {nextPayment ? (
             <XStack alignItems="center" flexShrink={1} flexWrap="wrap" columnGap={8}>
               <Text>{formatNearDate(nextPayment.date, 'weekdayMonthDay')}</Text>
-              <CountdownBadge date={nextPayment.date} />
+              <Badge {...getCountdownBadge(nextPayment.date)} />
             </XStack>
           ) : (
             <Text color="muted">{t('common.none')}</Text>

@@ -56,10 +56,10 @@ export const ExpenseRow = memo(function ExpenseRow({ entry, onDelete }: ExpenseR
   const isDimmed = date === null && (status === 'ended' || status === 'past');
   const label = joinLabels(
     expense.name,
-    category.label,
-    dateText,
+    dateText ?? category.label,
+    status !== 'active' && t(`expense.status.${status}`),
     price && formatMoneyWithKrw(price, usdKrwRate),
-    status !== 'active' && t(`expense.status.${status}`)
+    dateText && category.label
   );
 
   const openEditor = () => navigation.navigate('EditExpense', { expenseId: expense.id });

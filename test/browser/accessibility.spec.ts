@@ -32,20 +32,23 @@ function createExtremeHousehold(language: Language) {
   return household;
 }
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`axe finds no serious violation in the ${colorScheme} theme`, async ({
-    app,
-    page,
-  }) => {
-    await page.emulateMedia({ colorScheme });
-    await page.addInitScript(axe.source);
-    await runScreenTour({
-      app,
-      t: I18N_INSTANCES.en.t,
-      household: createSampleHousehold(START_TIME, 'en'),
-      inspectState: async (stateName) => {
-        expect.soft(await page.evaluate(findSeriousViolations), stateName).toEqual([]);
-      },
+for (const [colorScheme, language] of [
+  ['light', 'en'],
+  ['dark', 'ko'],
+] as const) {
+  test.describe(`${colorScheme} theme in ${language}`, () => {
+    test.use({ colorScheme, locale: language });
+
+    test('axe finds no serious violation', async ({ app, page }) => {
+      await page.addInitScript(axe.source);
+      await runScreenTour({
+        app,
+        t: I18N_INSTANCES[language].t,
+        household: createSampleHousehold(START_TIME, language),
+        inspectState: async (stateName) => {
+          expect.soft(await page.evaluate(findSeriousViolations), stateName).toEqual([]);
+        },
+      });
     });
   });
 }
@@ -60,7 +63,7 @@ for (const { width, height, language, hasDoubleText } of LAYOUTS) {
   test.describe(`${width} pt wide in ${language}${hasDoubleText ? ' at double text size' : ''}`, () => {
     test.use({ viewport: { width, height }, locale: language });
 
-    test('no text is cut or overlaps', async ({ app, page }, testInfo) => {
+    test('no text is cut or overlaps', async ({ app, page }) => {
       await runScreenTour({
         app,
         t: I18N_INSTANCES[language].t,
@@ -73,7 +76,6 @@ for (const { width, height, language, hasDoubleText } of LAYOUTS) {
               timeout: 3000,
             })
             .toEqual([]);
-          await page.screenshot({ path: testInfo.outputPath(`${stateName}.png`) });
         },
       });
     });

@@ -27,7 +27,7 @@ test('a price rise leaves earlier months unchanged', async ({ app }) => {
   await app.fillField('Amount', '550000');
   await app.pressButton('Save');
   await app.confirmSheet('Save');
-  await expect(app.getButton('Apr 25, 2027, ₩550,000, Price up')).toBeVisible();
+  await expect(app.getButton('Apr 25, 2027, Price up, ₩550,000')).toBeVisible();
   await expectMonthTotals(app, [500_000, 500_000, 500_000, 550_000, 550_000]);
 });
 

@@ -8,6 +8,7 @@ jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   registerRootComponent: jest.fn(),
 }));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('expo-notifications', () => require('@/test/fakes/expoNotifications'));
 
