@@ -21,13 +21,19 @@ const sharedOptions = {
 };
 
 function createPhoneProject(platform) {
-  const caller = { name: 'metro', bundler: 'metro', platform };
+  const caller = {
+    name: 'metro',
+    bundler: 'metro',
+    platform,
+    supportsReactCompiler: true,
+  };
+  const babel = ['babel-jest', { caller }];
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{test/flows,services}/**/*.test.{ts,tsx}'],
-    transform: { '\\.mjs$': ['babel-jest', { caller }] },
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
   };
 }

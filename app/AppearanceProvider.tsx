@@ -4,12 +4,12 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useLayoutEffect } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { ColorSchemeContext } from '@/hooks/useColors';
+import { LanguageContext } from '@/hooks/useTranslation';
 import { logError } from '@/lib/logError';
 import type { Settings } from '@/lib/model';
-import { I18N_INSTANCES, resolveLanguage } from '@/locales/i18n';
+import { resolveLanguage } from '@/locales/i18n';
 import { useServices } from '@/services/servicesContext';
 import { PALETTES } from '@/theme/colors';
 import { tamaguiConfig } from '@/theme/tamaguiConfig';
@@ -25,7 +25,7 @@ export function AppearanceProvider({
   children,
 }: AppearanceProviderProps) {
   const { system } = useServices();
-  const i18n = I18N_INSTANCES[resolveLanguage(language, useLocales())];
+  const resolvedLanguage = resolveLanguage(language, useLocales());
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   // For both system bars, the style names the colour of the icons.
@@ -42,7 +42,7 @@ export function AppearanceProvider({
   }, [scheme]);
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <LanguageContext value={resolvedLanguage}>
       <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>
         <ColorSchemeContext value={scheme}>
           <StatusBar style={barStyle} />
@@ -50,6 +50,6 @@ export function AppearanceProvider({
           {children}
         </ColorSchemeContext>
       </TamaguiProvider>
-    </I18nextProvider>
+    </LanguageContext>
   );
 }

@@ -5,12 +5,12 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/button/Touchable';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useAppColorScheme, useColors } from '@/hooks/useColors';
+import { useTranslation } from '@/hooks/useTranslation';
 import { MAX_CONTENT_WIDTH, TAB_BAR_HEIGHT } from '@/theme/metrics';
 
 const TABS = [

@@ -8,6 +8,7 @@ import { DashboardScreen } from '@/app/screens/DashboardScreen';
 import { ExpensesScreen } from '@/app/screens/ExpensesScreen';
 import { SettingsScreen } from '@/app/screens/SettingsScreen';
 import { TabBar } from '@/app/TabBar';
+import { TabUpdateGate } from '@/app/TabUpdateGate';
 import type { TabParamList } from '@/navigation/routes';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -18,7 +19,13 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function TabNavigator() {
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenLayout={({ route, children }) => (
+        <TabUpdateGate routeKey={route.key}>{children}</TabUpdateGate>
+      )}
+      screenOptions={{ headerShown: false }}
+    >
       <Tabs.Screen name="Dashboard" component={DashboardScreen} />
       <Tabs.Screen name="Expenses" component={ExpensesScreen} />
       <Tabs.Screen name="Calendar" component={CalendarScreen} />

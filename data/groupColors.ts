@@ -15,4 +15,4 @@ export const GROUP_COLORS = [
 ] as const;
 
 /** The colour of the group of expenses without a payment method. */
-export const NO_METHOD_COLOR = '#83838D';
+export const UNGROUPED_COLOR = '#83838D';

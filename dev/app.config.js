@@ -5,6 +5,7 @@ module.exports = {
   slug: `${expo.slug}-dev`,
   version: expo.version,
   userInterfaceStyle: expo.userInterfaceStyle,
+  experiments: expo.experiments,
   platforms: ['web'],
   web: { bundler: 'metro', output: 'single', favicon: '../assets/icon.png' },
 };

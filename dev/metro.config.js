@@ -1,8 +1,10 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const phoneConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 // SQLite and Skia run as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 

@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createDateFormat, type DateFormat } from '@/lib/dateFormat';
 
 export function useDateFormat(): DateFormat {
-  const { i18n } = useTranslation();
-  const language = i18n.language === 'ko' ? 'ko' : 'en';
+  const { language } = useTranslation();
   const today = useToday();
   return useMemo(() => createDateFormat(language, today), [language, today]);
 }

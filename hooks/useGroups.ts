@@ -1,43 +1,42 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { NO_METHOD_COLOR } from '@/data/groupColors';
-import { getCategoryLabel } from '@/lib/groups';
-import type { Category } from '@/lib/model';
+import { UNGROUPED_COLOR } from '@/data/groupColors';
+import { useTranslation } from '@/hooks/useTranslation';
+import { getGroupLabel } from '@/lib/groups';
+import type { Category, ExpenseGroup } from '@/lib/model';
+import type { GroupType } from '@/navigation/routes';
 import { useHousehold } from '@/store/householdContext';
 
 export interface LabeledGroup extends Category {
   label: string;
 }
 
-type GroupLabel = Pick<LabeledGroup, 'label' | 'color'>;
-
-/** Returns the categories and payment methods with their display labels. */
+/** Gives access to the categories and payment methods with their display labels. */
 export function useGroups() {
   const { t } = useTranslation();
-  const storedCategories = useHousehold(({ categories }) => categories);
-  const storedMethods = useHousehold(({ paymentMethods }) => paymentMethods);
+  const categories = useHousehold((household) => household.categories);
+  const paymentMethods = useHousehold((household) => household.paymentMethods);
+  const groupsByType = { categories, paymentMethods };
 
-  return useMemo(() => {
-    const categories = storedCategories.map((category) => ({
-      ...category,
-      label: getCategoryLabel(category, t),
-    }));
-    const paymentMethods = storedMethods.map((method) => ({
-      ...method,
-      builtIn: false,
-      label: method.name,
-    }));
-    const noGroup: GroupLabel = { label: t('common.none'), color: NO_METHOD_COLOR };
+  function addLabel(group: ExpenseGroup): LabeledGroup {
+    return { builtIn: false, ...group, label: getGroupLabel(group, t) };
+  }
 
-    return {
-      categories,
-      paymentMethods,
-      getCategory: (categoryId: string): GroupLabel =>
-        categories.find(({ id }) => id === categoryId) ?? noGroup,
-      getPaymentMethod: (methodId: string | null): GroupLabel =>
-        paymentMethods.find(({ id }) => id === methodId) ?? noGroup,
-    };
-  }, [storedCategories, storedMethods, t]);
+  function getGroup(groups: ExpenseGroup[], groupId: string | null) {
+    const group = groups.find(({ id }) => id === groupId);
+    return group ? addLabel(group) : { label: t('common.none'), color: UNGROUPED_COLOR };
+  }
+
+  return {
+    listGroups: (groupType: GroupType) => groupsByType[groupType].map(addLabel),
+    getCategory: (categoryId: string) => getGroup(categories, categoryId),
+    getPaymentMethod: (methodId: string | null) => getGroup(paymentMethods, methodId),
+  };
+}
+
+/** Cheaper than `useGroups` where no label is needed. */
+export function useCategoryColors() {
+  const categories = useHousehold((household) => household.categories);
+  return (categoryId: string) =>
+    categories.find(({ id }) => id === categoryId)?.color ?? UNGROUPED_COLOR;
 }
 
 export function toGroupOption({ id, label, color }: LabeledGroup) {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getCurrentTerms } from '@/lib/lifecycle';
 import { type Expense, LAST_BILLING_DAY } from '@/lib/model';
 import { findNextPayment } from '@/lib/payments';

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@/hooks/useToast';
+import { useTranslation } from '@/hooks/useTranslation';
 import { logError } from '@/lib/logError';
 import type { Expense, Settings } from '@/lib/model';
 import { useHouseholdStore } from '@/store/householdContext';

@@ -1,15 +1,16 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { IsoMonth } from '@/lib/model';
 import { createYearSummarizer, type YearSummary } from '@/lib/totals';
 import { useExpenses, useSetting } from '@/store/householdContext';
 
-/** Returns the totals of the twelve months from `firstMonth`. */
+/** Totals the twelve months from `firstMonth`, after more urgent renders. */
 export function useYearSummary(firstMonth: IsoMonth): YearSummary {
-  const expenses = useExpenses();
+  const expenses = useDeferredValue(useExpenses());
+  const deferredMonth = useDeferredValue(firstMonth);
   const usdKrwRate = useSetting('usdKrwRate');
   const summarizeYear = useMemo(
     () => createYearSummarizer(expenses, usdKrwRate),
     [expenses, usdKrwRate]
   );
-  return useMemo(() => summarizeYear(firstMonth), [summarizeYear, firstMonth]);
+  return useMemo(() => summarizeYear(deferredMonth), [summarizeYear, deferredMonth]);
 }

@@ -100,12 +100,11 @@ export function getClampedDate(month: CalendarMonth, day: number): IsoDate {
   return month.dates[day - 1] ?? month.lastDate;
 }
 
-/** Lays `month` out in weeks from Sunday. Null stands for a day of another month. */
-export function listWeeks(month: IsoMonth): (IsoDate | null)[][] {
-  const { dates } = getCalendarMonth(toMonthIndex(month));
-  const firstWeekday = dayjs(getFirstDate(month)).day();
-  const weekCount = Math.ceil((firstWeekday + dates.length) / 7);
-  return Array.from({ length: weekCount }, (_, weekIndex) =>
-    WEEKDAYS.map((weekday) => dates[weekIndex * 7 + weekday - firstWeekday] ?? null)
-  );
+export function listDates(month: IsoMonth): IsoDate[] {
+  return getCalendarMonth(toMonthIndex(month)).dates;
+}
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(date: IsoDate): number {
+  return dayjs(date).day();
 }

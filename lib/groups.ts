@@ -4,7 +4,7 @@ import { GROUP_COLORS } from '@/data/groupColors';
 import type { ExpenseGroup } from '@/lib/model';
 
 /** Translates the name of a built-in category, unless the user has renamed it. */
-export function getCategoryLabel(category: ExpenseGroup, t: TFunction): string {
+export function getGroupLabel(category: ExpenseGroup, t: TFunction): string {
   const builtIn = BUILT_IN_CATEGORIES.find(({ id }) => id === category.id);
   return builtIn?.name === category.name
     ? t(`common.categories.${builtIn.id}`)

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { MonthSelector } from '@/components/calendar/MonthSelector';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { Analysis } from '@/features/analysis/Analysis';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getMonth } from '@/lib/dates';
 import { setAnalysisMonth, useViewStore } from '@/store/viewStore';
 

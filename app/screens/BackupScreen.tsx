@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { BackupMenu } from '@/features/backup/BackupMenu';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function BackupScreen() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { MonthSelector } from '@/components/calendar/MonthSelector';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { PaymentCalendar } from '@/features/calendar/PaymentCalendar';
 import { useCalendarSelection } from '@/features/calendar/useCalendarSelection';
+import { useTranslation } from '@/hooks/useTranslation';
 import { setCalendarMonth } from '@/store/viewStore';
 
 export function CalendarScreen() {

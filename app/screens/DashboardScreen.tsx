@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useTranslation } from 'react-i18next';
+import { TabPreloader } from '@/app/TabPreloader';
 import { IconButton } from '@/components/button/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { Dashboard } from '@/features/dashboard/Dashboard';
 import { AddExpenseButton } from '@/features/expenses/AddExpenseButton';
 import { useAreRemindersBlocked } from '@/features/reminders/useReminderStatus';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useHasExpenses } from '@/store/householdContext';
 
 export function DashboardScreen() {
@@ -29,6 +30,7 @@ export function DashboardScreen() {
       </TabHeader>
       <Dashboard />
       <AddExpenseButton />
+      <TabPreloader />
     </Screen>
   );
 }

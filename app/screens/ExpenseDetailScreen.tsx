@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/button/PillButton';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { ExpenseDetail } from '@/features/expenseDetail/ExpenseDetail';
 import { useRouteExpense } from '@/features/expenses/useRouteExpense';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function ExpenseDetailScreen({

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
@@ -6,6 +5,7 @@ import { AddExpenseButton } from '@/features/expenses/AddExpenseButton';
 import { ExpenseList } from '@/features/expenses/ExpenseList';
 import { NoExpenses } from '@/features/expenses/NoExpenses';
 import { SortButton } from '@/features/expenses/SortButton';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useHasExpenses } from '@/store/householdContext';
 
 export function ExpensesScreen() {

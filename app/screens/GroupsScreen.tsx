@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { GroupManager } from '@/features/groups/GroupManager';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function GroupsScreen({ route }: RootScreenProps<'Groups'>) {

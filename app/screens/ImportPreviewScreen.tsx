@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { ImportButton } from '@/features/csv/ImportButton';
 import { ImportPreview } from '@/features/csv/ImportPreview';
 import { useImportPreview } from '@/features/csv/useImportPreview';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function ImportPreviewScreen() {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { View } from '@tamagui/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import type { LoadFailure } from '@/app/useStoreLoader';
 import { Button } from '@/components/button/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface RecoveryScreenProps {
   failure: LoadFailure | 'renderFailed';

@@ -5,6 +5,8 @@ import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
 import { GRID_MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme/metrics';
 
+/** A seventh, rounded down so that floating-point error cannot wrap Saturday. */
+export const DAY_WIDTH_PERCENT = 14.28;
 const CIRCLE_SIZE = 34;
 
 interface DayCellProps {
@@ -54,7 +56,12 @@ export function DayCell({
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', paddingTop: 4 },
+  cell: {
+    width: `${DAY_WIDTH_PERCENT}%`,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    paddingTop: 4,
+  },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

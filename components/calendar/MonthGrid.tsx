@@ -1,12 +1,19 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { DayCell } from '@/components/calendar/DayCell';
+import { DAY_WIDTH_PERCENT, DayCell } from '@/components/calendar/DayCell';
 import { Text } from '@/components/Text';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useToday } from '@/hooks/useToday';
-import { getDayOfMonth, listWeeks, MIN_DATE, WEEKDAYS } from '@/lib/dates';
+import { useTranslation } from '@/hooks/useTranslation';
+import {
+  getDayOfMonth,
+  getFirstDate,
+  getWeekday,
+  listDates,
+  MIN_DATE,
+  WEEKDAYS,
+} from '@/lib/dates';
 import type { IsoDate, IsoMonth } from '@/lib/model';
 import { joinLabels } from '@/lib/text';
 import { GRID_MAX_FONT_SCALE } from '@/theme/metrics';
@@ -27,8 +34,8 @@ export function MonthGrid({ month, minDate = MIN_DATE, ...props }: MonthGridProp
   const today = useToday();
   const { formatDate, formatNarrowWeekday } = useDateFormat();
 
-  function renderDay(date: IsoDate | null, weekday: number) {
-    if (date === null) return <View key={weekday} flex={1} />;
+  // Keyed by day, so that a month change moves the cells instead of mounting new ones.
+  function renderDay(date: IsoDate) {
     const day = getDayOfMonth(date);
     const label = joinLabels(
       String(day),
@@ -38,7 +45,7 @@ export function MonthGrid({ month, minDate = MIN_DATE, ...props }: MonthGridProp
     );
     return (
       <DayCell
-        key={weekday}
+        key={day}
         day={day}
         label={label}
         isToday={date === today}
@@ -49,11 +56,6 @@ export function MonthGrid({ month, minDate = MIN_DATE, ...props }: MonthGridProp
         {props.renderDayDetail?.(date)}
       </DayCell>
     );
-  }
-
-  // Cells are keyed by position, so that a month change updates them in place.
-  function renderWeek(week: (IsoDate | null)[], weekIndex: number) {
-    return <XStack key={weekIndex}>{week.map(renderDay)}</XStack>;
   }
 
   return (
@@ -71,7 +73,10 @@ export function MonthGrid({ month, minDate = MIN_DATE, ...props }: MonthGridProp
           </Text>
         ))}
       </XStack>
-      {listWeeks(month).map(renderWeek)}
+      <XStack flexWrap="wrap">
+        <View width={`${getWeekday(getFirstDate(month)) * DAY_WIDTH_PERCENT}%`} />
+        {listDates(month).map(renderDay)}
+      </XStack>
     </View>
   );
 }

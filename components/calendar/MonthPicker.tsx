@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PeriodStepper } from '@/components/calendar/PeriodStepper';
 import { ChoiceGrid } from '@/components/form/ChoiceGrid';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { listMonths } from '@/lib/dates';
 import type { IsoMonth } from '@/lib/model';
 

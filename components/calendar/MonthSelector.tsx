@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { PeriodStepper } from '@/components/calendar/PeriodStepper';
 import { MonthSheet } from '@/components/sheet/MonthSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { IsoMonth } from '@/lib/model';
 
 interface MonthSelectorProps {

@@ -1,12 +1,12 @@
 import { XStack } from '@tamagui/stacks';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/button/IconButton';
 import { Touchable } from '@/components/button/Touchable';
 import { Text } from '@/components/Text';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { addMonths, isValidMonth } from '@/lib/dates';
 import type { IsoMonth } from '@/lib/model';
 import { joinLabels } from '@/lib/text';

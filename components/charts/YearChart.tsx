@@ -1,6 +1,5 @@
 import { View } from '@tamagui/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ColumnChart } from '@/components/charts/ColumnChart';
 import { FittedText } from '@/components/FittedText';
 import { SplitRow } from '@/components/layout/SplitRow';
@@ -8,6 +7,7 @@ import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
 import { useCardInnerWidth } from '@/hooks/useContentWidth';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { IsoMonth } from '@/lib/model';
 import { formatKrw } from '@/lib/money';
 import type { MonthTotal, YearSummary } from '@/lib/totals';

@@ -1,6 +1,6 @@
 import { Tile } from '@/components/expense/Tile';
 import { findPreset, type Mark } from '@/data/presetCatalog';
-import { useGroups } from '@/hooks/useGroups';
+import { useCategoryColors } from '@/hooks/useGroups';
 import type { Expense } from '@/lib/model';
 
 const CATEGORY_ICON_NAMES = new Map([
@@ -12,11 +12,11 @@ const CATEGORY_ICON_NAMES = new Map([
 ]);
 
 export function ExpenseTile({ expense, size = 40 }: { expense: Expense; size?: number }) {
-  const { getCategory } = useGroups();
+  const getCategoryColor = useCategoryColors();
   const mark: Mark = findPreset(expense.presetKey)?.mark ?? {
     type: 'icon',
     value: CATEGORY_ICON_NAMES.get(expense.categoryId) ?? 'tag',
-    color: getCategory(expense.categoryId).color,
+    color: getCategoryColor(expense.categoryId),
   };
   return <Tile {...mark} size={size} />;
 }

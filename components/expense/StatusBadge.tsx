@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Badge, type BadgeTone } from '@/components/Badge';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ExpenseStatus } from '@/lib/lifecycle';
 
 const TONES: Record<Exclude<ExpenseStatus, 'active'>, BadgeTone> = {

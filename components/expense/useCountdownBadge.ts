@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { BadgeProps } from '@/components/Badge';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { countDaysBetween } from '@/lib/dates';
 import type { IsoDate } from '@/lib/model';
 

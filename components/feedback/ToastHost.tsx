@@ -2,7 +2,6 @@ import { Toast, type ToastItemRenderProps, type ToastT } from '@tamagui/toast';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PillButton } from '@/components/button/PillButton';
 import { Icon } from '@/components/Icon';
@@ -10,6 +9,7 @@ import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import type { ToastAction } from '@/hooks/useToast';
+import { useTranslation } from '@/hooks/useTranslation';
 import { CARD_RADIUS, GUTTER } from '@/theme/metrics';
 
 function ToastIcon({ type }: Pick<ToastT, 'type'>) {

@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useTranslation } from 'react-i18next';
 import { DatePicker } from '@/components/calendar/DatePicker';
 import { PickerRow } from '@/components/form/PickerRow';
 import { Sheet } from '@/components/sheet/Sheet';
@@ -7,6 +6,7 @@ import { SheetButton } from '@/components/sheet/SheetButton';
 import { useSheetAction } from '@/components/sheet/useSheetAction';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { IsoDate } from '@/lib/model';
 
 interface DateRowProps {

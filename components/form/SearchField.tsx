@@ -1,10 +1,10 @@
 import { View } from '@tamagui/core';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/button/IconButton';
 import { TextField } from '@/components/form/TextField';
 import { Icon } from '@/components/Icon';
+import { useTranslation } from '@/hooks/useTranslation';
 import { GUTTER } from '@/theme/metrics';
 
 interface SearchFieldProps {

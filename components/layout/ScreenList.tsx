@@ -4,8 +4,11 @@ import { useScrollContentStyle } from '@/components/layout/useScrollContentStyle
 
 // By default FlashList follows the first visible item when the order changes.
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** Draws a screenful in one layout pass instead of two rows per pass. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+const DRAW_DISTANCE = 120;
 
-interface ScreenListProps<Item> extends FlashListProps<Item> {
+export interface ScreenListProps<Item> extends FlashListProps<Item> {
   /** The list scrolls to the top when this value changes. */
   scrollResetKey?: string;
 }
@@ -27,6 +30,8 @@ export function ScreenList<Item>({
       ref={listRef}
       contentContainerStyle={contentStyle}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}

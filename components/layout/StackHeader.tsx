@@ -3,11 +3,11 @@ import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '@/components/button/Touchable';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/hooks/useTranslation';
 import { GRID_MAX_FONT_SCALE, GUTTER, MIN_TOUCH_SIZE } from '@/theme/metrics';
 
 /** Equal on both sides, which centres the title. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet, type SheetProps } from '@/components/sheet/Sheet';
 import { SheetButton, SheetCloseButton } from '@/components/sheet/SheetButton';
 import type { SheetAction } from '@/components/sheet/useSheetAction';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface ConfirmSheetProps extends SheetProps {
   confirmLabel: string;

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button/Button';
 import { TextField } from '@/components/form/TextField';
 import { useAmountInput } from '@/components/form/useAmountInput';
 import { Sheet, type SheetProps } from '@/components/sheet/Sheet';
 import { type SheetAction, useSheetAction } from '@/components/sheet/useSheetAction';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface NumberSheetProps<Value> extends SheetProps {
   inputLabel: string;

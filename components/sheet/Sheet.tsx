@@ -10,7 +10,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
   Keyboard,
@@ -26,6 +25,7 @@ import { SheetBackdrop } from '@/components/sheet/SheetBackdrop';
 import { SheetSurface } from '@/components/sheet/SheetSurface';
 import { SheetContext } from '@/components/sheet/sheetContext';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/hooks/useTranslation';
 import { CARD_GAP, GUTTER, MAX_CONTENT_WIDTH } from '@/theme/metrics';
 
 const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };

@@ -1,7 +1,6 @@
 import { View } from '@tamagui/core';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DONUT_CENTER_WIDTH, DonutChart } from '@/components/charts/DonutChart';
 import { YearChart } from '@/components/charts/YearChart';
 import { FittedText } from '@/components/FittedText';
@@ -12,6 +11,7 @@ import { Text } from '@/components/Text';
 import { MethodBars } from '@/features/analysis/MethodBars';
 import { SliceRow } from '@/features/analysis/SliceRow';
 import { useBreakdown } from '@/features/analysis/useBreakdown';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useYearSummary } from '@/hooks/useYearSummary';
 import { addMonths } from '@/lib/dates';
 import type { IsoMonth } from '@/lib/model';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { groupPaymentsByDate } from '@/features/calendar/calendarDays';
 import { createListEntry, filterEntries } from '@/features/expenses/listEntries';
-import { listWeeks } from '@/lib/dates';
+import { listDates } from '@/lib/dates';
 import { listMonthPayments } from '@/lib/payments';
 import { createYearSummarizer, sumPayments, sumPaymentsBy } from '@/lib/totals';
 import { EMPTY_FILTERS } from '@/store/viewStore';
@@ -34,11 +34,7 @@ test('donut, bars, calendar days, trend and filtered list add up to the Dashboar
             sumPaymentsBy(payments, ({ expense }) => expense.paymentMethodId),
             'totalKrw'
           ),
-          sumPayments(
-            listWeeks(month)
-              .flat()
-              .flatMap((date) => paymentsByDate.get(date) ?? [])
-          ),
+          sumPayments(listDates(month).flatMap((date) => paymentsByDate.get(date) ?? [])),
           createYearSummarizer(expenses, usdKrwRate)(month).months[0].totalKrw,
           sumField(filterEntries(entries, { ...EMPTY_FILTERS, month }), 'priceKrw'),
         ];

@@ -1,6 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SectionHeader } from '@/components/layout/SectionHeader';
@@ -9,6 +8,7 @@ import { RowGroup } from '@/components/list/RowGroup';
 import { RestoreRow } from '@/features/backup/RestoreRow';
 import { useBackUp, useLastBackupText } from '@/features/backup/useBackUp';
 import { ExportCsvRow, ImportCsvRow } from '@/features/csv/CsvRows';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function BackupMenu() {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TaskProgress } from '@/components/feedback/TaskProgress';
 import { FieldError } from '@/components/form/FieldError';
 import { LinkRow } from '@/components/list/LinkRow';
@@ -12,6 +11,7 @@ import {
 } from '@/features/backup/backupFormat';
 import { RestoreSheet } from '@/features/backup/RestoreSheet';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useServices } from '@/services/servicesContext';
 
 export function RestoreRow() {

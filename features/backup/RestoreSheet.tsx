@@ -1,11 +1,11 @@
 import { View } from '@tamagui/core';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/list/Row';
 import { RowValue } from '@/components/list/RowValue';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import type { Backup } from '@/features/backup/backupFormat';
 import { useReplaceHousehold } from '@/features/backup/useReplaceHousehold';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { toIsoDate } from '@/lib/dates';
 
 export function RestoreSheet({

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { serializeBackup } from '@/features/backup/backupFormat';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useShareFile } from '@/hooks/useShareFile';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useUpdateSettings } from '@/hooks/useWrite';
 import { toIsoDate } from '@/lib/dates';
 import { useHouseholdStore, useSetting } from '@/store/householdContext';

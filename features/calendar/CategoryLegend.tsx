@@ -6,7 +6,9 @@ import type { Payment } from '@/lib/payments';
 
 export function CategoryLegend({ payments }: { payments: readonly Payment[] }) {
   const usedIds = new Set(payments.map(({ expense }) => expense.categoryId));
-  const categories = useGroups().categories.filter(({ id }) => usedIds.has(id));
+  const categories = useGroups()
+    .listGroups('categories')
+    .filter(({ id }) => usedIds.has(id));
   return (
     <XStack flexWrap="wrap" justifyContent="center" columnGap={14} rowGap={4}>
       {categories.map(({ id, label, color }) => (

@@ -1,30 +1,32 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/button/PillButton';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { PaymentRow } from '@/components/expense/PaymentRow';
 import { EmptyCard } from '@/components/feedback/EmptyCard';
 import { Card } from '@/components/layout/Card';
-import { ScreenList } from '@/components/layout/ScreenList';
 import { SplitRow } from '@/components/layout/SplitRow';
-import { ListCell } from '@/components/list/ListCell';
+import { CardList } from '@/components/list/CardList';
 import { Text } from '@/components/Text';
 import { CategoryLegend } from '@/features/calendar/CategoryLegend';
 import { groupPaymentsByDate } from '@/features/calendar/calendarDays';
 import { DayDots } from '@/features/calendar/DayDots';
 import { useCalendarSelection } from '@/features/calendar/useCalendarSelection';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { useGroups } from '@/hooks/useGroups';
+import { useCategoryColors, useGroups } from '@/hooks/useGroups';
 import { useMonthPayments } from '@/hooks/useMonthPayments';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Expense, IsoDate } from '@/lib/model';
 import { formatKrw } from '@/lib/money';
-import type { Payment } from '@/lib/payments';
+import { comparePayments, type Payment } from '@/lib/payments';
 import { sumPayments } from '@/lib/totals';
 import { setCalendarDate, setCalendarMonth } from '@/store/viewStore';
 import { CARD_GAP, MIN_TOUCH_SIZE } from '@/theme/metrics';
+
+/** Small, because every tap on a day replaces all rendered rows. */
+const DRAW_DISTANCE = 30;
 
 function DayHeader({ date, payments }: { date: IsoDate; payments: Payment[] }) {
   const { t } = useTranslation();
@@ -56,21 +58,17 @@ function DayHeader({ date, payments }: { date: IsoDate; payments: Payment[] }) {
 export function PaymentCalendar() {
   const { t } = useTranslation();
   const { getCategory, getPaymentMethod } = useGroups();
+  const getCategoryColor = useCategoryColors();
   const { month, date: selectedDate } = useCalendarSelection();
   const monthPayments = useMonthPayments(month);
   const paymentsByDate = useMemo(
     () => groupPaymentsByDate(monthPayments),
     [monthPayments]
   );
-  const dayPayments = paymentsByDate.get(selectedDate) ?? [];
+  const dayPayments = [...(paymentsByDate.get(selectedDate) ?? [])].sort(comparePayments);
 
   function renderDots(date: IsoDate) {
-    return (
-      <DayDots
-        payments={paymentsByDate.get(date) ?? []}
-        getColor={(id) => getCategory(id).color}
-      />
-    );
+    return <DayDots payments={paymentsByDate.get(date)} getColor={getCategoryColor} />;
   }
 
   function describeDots(date: IsoDate) {
@@ -86,13 +84,12 @@ export function PaymentCalendar() {
   }
 
   return (
-    <ScreenList
+    <CardList
       data={dayPayments}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ expense }) => expense.id}
-      renderItem={({ item, index }) => (
-        <ListCell isFirst={index === 0} isLast={index === dayPayments.length - 1}>
-          <PaymentRow payment={item} caption={getCaption(item.expense)} />
-        </ListCell>
+      renderRow={(payment) => (
+        <PaymentRow payment={payment} caption={getCaption(payment.expense)} />
       )}
       ListHeaderComponent={
         <View gap={CARD_GAP} paddingBottom={6}>

@@ -1,7 +1,6 @@
 import type { IsoDate } from '@/lib/model';
-import { comparePayments, type Payment } from '@/lib/payments';
+import type { Payment } from '@/lib/payments';
 
-/** Each day's payments are sorted by descending amount. */
 export function groupPaymentsByDate(
   payments: readonly Payment[]
 ): Map<IsoDate, Payment[]> {
@@ -11,6 +10,5 @@ export function groupPaymentsByDate(
     if (dayPayments) dayPayments.push(payment);
     else paymentsByDate.set(payment.date, [payment]);
   }
-  for (const dayPayments of paymentsByDate.values()) dayPayments.sort(comparePayments);
   return paymentsByDate;
 }

@@ -1,6 +1,5 @@
 import { View } from '@tamagui/core';
 import Columns3 from 'lucide-react-native/icons/columns-3';
-import { useTranslation } from 'react-i18next';
 import { FieldError } from '@/components/form/FieldError';
 import { SelectRow } from '@/components/form/SelectRow';
 import { LinkRow } from '@/components/list/LinkRow';
@@ -14,6 +13,7 @@ import {
 } from '@/features/csv/columns';
 import type { CsvTable } from '@/features/csv/csvTable';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Bounds the sheet's size for a malformed file with thousands of columns. */
 const MAX_LISTED_COLUMN_COUNT = 100;

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FieldError } from '@/components/form/FieldError';
 import { LinkRow } from '@/components/list/LinkRow';
 import { serializeCsv } from '@/features/csv/csvExport';
@@ -11,6 +10,7 @@ import { usePickedCsv } from '@/features/csv/pickedCsvStore';
 import { useShareFile } from '@/hooks/useShareFile';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useServices } from '@/services/servicesContext';
 import { useHouseholdStore } from '@/store/householdContext';
 

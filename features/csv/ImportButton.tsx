@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/button/PillButton';
 import type { ImportPlan } from '@/features/csv/importPlan';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useToast } from '@/hooks/useToast';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useWrite } from '@/hooks/useWrite';
 
 export function ImportButton({ plan }: { plan: ImportPlan | null }) {

@@ -1,7 +1,6 @@
 import { View } from '@tamagui/core';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
 import { TaskProgress } from '@/components/feedback/TaskProgress';
 import { FieldError } from '@/components/form/FieldError';
@@ -13,6 +12,7 @@ import { listMissingFields } from '@/features/csv/columns';
 import { CSV_ENCODINGS } from '@/features/csv/csvTable';
 import type { ImportPlan } from '@/features/csv/importPlan';
 import type { ImportPreviewState } from '@/features/csv/useImportPreview';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { GroupType } from '@/navigation/routes';
 import { CARD_GAP } from '@/theme/metrics';
 

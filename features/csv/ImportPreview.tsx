@@ -1,7 +1,6 @@
 import { View } from '@tamagui/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ExpenseSummary } from '@/components/expense/ExpenseSummary';
 import { MoneyText } from '@/components/expense/MoneyText';
 import { ScreenList } from '@/components/layout/ScreenList';
@@ -13,6 +12,7 @@ import { ImportOptions } from '@/features/csv/ImportOptions';
 import type { RowOutcome } from '@/features/csv/importPlan';
 import type { ImportPreviewState } from '@/features/csv/useImportPreview';
 import { useScheduleText } from '@/hooks/useScheduleText';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Expense } from '@/lib/model';
 
 /** Skipped rows come first, because they are the ones that need attention. */

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import Papa from 'papaparse';
 import { CSV_FIELDS } from '@/features/csv/columns';
 import { FORMULA_PATTERN } from '@/features/csv/formulaEscaping';
-import { getCategoryLabel } from '@/lib/groups';
+import { getGroupLabel } from '@/lib/groups';
 import type { Expense, Household } from '@/lib/model';
 import { formatAmount } from '@/lib/money';
 
@@ -21,7 +21,7 @@ export function serializeCsv(
   t: TFunction
 ): string {
   const categoryLabels = new Map(
-    categories.map((category) => [category.id, getCategoryLabel(category, t)])
+    categories.map((category) => [category.id, getGroupLabel(category, t)])
   );
   const methodNames = new Map(paymentMethods.map(({ id, name }) => [id, name]));
 

@@ -1,4 +1,4 @@
-import { getCategoryLabel, pickGroupColor } from '@/lib/groups';
+import { getGroupLabel, pickGroupColor } from '@/lib/groups';
 import type { ExpenseGroup } from '@/lib/model';
 import { toNameKey } from '@/lib/text';
 import { I18N_INSTANCES } from '@/locales/i18n';
@@ -13,7 +13,7 @@ const CATEGORY_SYNONYMS = new Map([
 ]);
 
 function listGroupNames(group: ExpenseGroup): string[] {
-  const labels = Object.values(I18N_INSTANCES).map(({ t }) => getCategoryLabel(group, t));
+  const labels = Object.values(I18N_INSTANCES).map(({ t }) => getGroupLabel(group, t));
   return [...labels, ...(CATEGORY_SYNONYMS.get(group.id) ?? [])];
 }
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { XStack } from '@tamagui/stacks';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useTranslation } from 'react-i18next';
 import { Touchable } from '@/components/button/Touchable';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Icon } from '@/components/Icon';
@@ -11,6 +10,7 @@ import { LinkRow } from '@/components/list/LinkRow';
 import { RowGroup } from '@/components/list/RowGroup';
 import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatKrw } from '@/lib/money';
 import { joinLabels } from '@/lib/text';
 import { useSetting } from '@/store/householdContext';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { BudgetCard } from '@/features/dashboard/BudgetCard';
@@ -12,6 +11,7 @@ import { PermissionBanner } from '@/features/reminders/PermissionBanner';
 import { useAreRemindersBlocked } from '@/features/reminders/useReminderStatus';
 import { useMonthPayments } from '@/hooks/useMonthPayments';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getMonth } from '@/lib/dates';
 import { sumPayments } from '@/lib/totals';
 import { useExpenses, useHasExpenses } from '@/store/householdContext';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FittedText } from '@/components/FittedText';
 import { Card } from '@/components/layout/Card';
@@ -8,6 +7,7 @@ import { useCardInnerWidth } from '@/hooks/useContentWidth';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useGroups } from '@/hooks/useGroups';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatKrw } from '@/lib/money';
 import type { Payment } from '@/lib/payments';
 import { joinLabels } from '@/lib/text';

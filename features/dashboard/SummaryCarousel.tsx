@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Carousel,
@@ -15,6 +14,7 @@ import { MonthTotalCard } from '@/features/dashboard/MonthTotalCard';
 import { useColors } from '@/hooks/useColors';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useYearSummary } from '@/hooks/useYearSummary';
 import { getMonth } from '@/lib/dates';
 import type { Payment } from '@/lib/payments';

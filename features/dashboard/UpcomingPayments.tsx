@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PaymentRow } from '@/components/expense/PaymentRow';
 import { useCountdownBadge } from '@/components/expense/useCountdownBadge';
 import { EmptyCard } from '@/components/feedback/EmptyCard';
@@ -7,6 +6,7 @@ import { SectionHeader } from '@/components/layout/SectionHeader';
 import { RowGroup } from '@/components/list/RowGroup';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { listUpcomingPayments } from '@/lib/payments';
 import { useExpenses, useSetting } from '@/store/householdContext';
 

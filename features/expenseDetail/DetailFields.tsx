@@ -6,13 +6,13 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/list/Row';
 import { RowGroup } from '@/components/list/RowGroup';
 import { RowValue } from '@/components/list/RowValue';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useGroups } from '@/hooks/useGroups';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { findUnfinishedPause } from '@/lib/lifecycle';
 import type { Expense, IsoDate } from '@/lib/model';
 

@@ -1,5 +1,4 @@
 import { View } from '@tamagui/core';
-import { useTranslation } from 'react-i18next';
 import { ExpenseTile } from '@/components/expense/ExpenseTile';
 import { StatusBadge } from '@/components/expense/StatusBadge';
 import { FittedText } from '@/components/FittedText';
@@ -7,6 +6,7 @@ import { Text } from '@/components/Text';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useScheduleText } from '@/hooks/useScheduleText';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getCurrentTerms, getExpenseStatus, getRegularPrice } from '@/lib/lifecycle';
 import type { Expense } from '@/lib/model';
 import { convertToKrw, formatKrw, formatKrwEstimate, formatMoney } from '@/lib/money';

@@ -1,7 +1,6 @@
 import { XStack } from '@tamagui/stacks';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
 import { Touchable } from '@/components/button/Touchable';
 import { MoneyText } from '@/components/expense/MoneyText';
@@ -11,6 +10,7 @@ import { Row } from '@/components/list/Row';
 import { RowGroup } from '@/components/list/RowGroup';
 import type { DueEntry } from '@/features/expenseDetail/dueEntries';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatMoneyWithKrw } from '@/lib/money';
 import { joinLabels } from '@/lib/text';
 import { useSetting } from '@/store/householdContext';

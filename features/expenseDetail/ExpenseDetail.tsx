@@ -1,6 +1,5 @@
 import { XStack } from '@tamagui/stacks';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
 import { useCountdownBadge } from '@/components/expense/useCountdownBadge';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -15,6 +14,7 @@ import { ReminderSwitchRow } from '@/features/reminders/ReminderSwitchRow';
 import { useSetReminder } from '@/features/reminders/useSetReminder';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Expense } from '@/lib/model';
 import { findNextPayment } from '@/lib/payments';
 import { hasTerms } from '@/lib/schedule';

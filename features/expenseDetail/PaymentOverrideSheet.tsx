@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { NumberSheet } from '@/components/sheet/NumberSheet';
 import { SheetButton } from '@/components/sheet/SheetButton';
 import type { DueEntry } from '@/features/expenseDetail/dueEntries';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useUpdateExpense } from '@/hooks/useWrite';
 import { parseAmount } from '@/lib/amountParser';
 import { getMonth } from '@/lib/dates';

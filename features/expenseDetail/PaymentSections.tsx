@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyCard } from '@/components/feedback/EmptyCard';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { DueEntryList } from '@/features/expenseDetail/DueEntryList';
@@ -10,6 +9,7 @@ import {
 } from '@/features/expenseDetail/dueEntries';
 import { PaymentOverrideSheet } from '@/features/expenseDetail/PaymentOverrideSheet';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Expense, Terms } from '@/lib/model';
 import { formatKrw } from '@/lib/money';
 import { sumPayments } from '@/lib/totals';

@@ -1,10 +1,10 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateRow } from '@/components/form/DateRow';
 import { Sheet } from '@/components/sheet/Sheet';
 import { SheetButton } from '@/components/sheet/SheetButton';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useUpdateExpense } from '@/hooks/useWrite';
 import { getDefaultStopDate } from '@/lib/lifecycle';
 import type { Expense } from '@/lib/model';

@@ -1,6 +1,5 @@
 import { XStack } from '@tamagui/stacks';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFittedFontSize } from '@/components/FittedText';
 import { FieldError } from '@/components/form/FieldError';
@@ -13,6 +12,7 @@ import { Text } from '@/components/Text';
 import type { FormValues } from '@/features/expenseForm/formSchema';
 import { useFormField } from '@/features/expenseForm/useFormField';
 import { useCardInnerWidth } from '@/hooks/useContentWidth';
+import { useTranslation } from '@/hooks/useTranslation';
 import { detectCurrency, parseAmount } from '@/lib/amountParser';
 import { CURRENCIES, type Currency } from '@/lib/model';
 import { CURRENCY_SYMBOLS, formatKrwEstimate } from '@/lib/money';

@@ -1,5 +1,4 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useTranslation } from 'react-i18next';
 import { ChoiceGrid } from '@/components/form/ChoiceGrid';
 import { PickerRow } from '@/components/form/PickerRow';
 import { Sheet } from '@/components/sheet/Sheet';
@@ -7,6 +6,7 @@ import { useSheetAction } from '@/components/sheet/useSheetAction';
 import { useFormField } from '@/features/expenseForm/useFormField';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTranslation } from '@/hooks/useTranslation';
 import { LAST_BILLING_DAY } from '@/lib/model';
 
 function DayGrid({

@@ -1,6 +1,5 @@
 import { View } from '@tamagui/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PeriodStepper } from '@/components/calendar/PeriodStepper';
 import { OptionRow } from '@/components/form/OptionRow';
 import { Sheet } from '@/components/sheet/Sheet';
@@ -8,6 +7,7 @@ import { SheetButton } from '@/components/sheet/SheetButton';
 import { ALL_MONTHS } from '@/features/expenseForm/applyForm';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getMonth } from '@/lib/dates';
 import type { IsoMonth } from '@/lib/model';
 

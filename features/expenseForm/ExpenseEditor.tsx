@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button/Button';
 import { PillButton } from '@/components/button/PillButton';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -8,6 +7,7 @@ import { useExpenseForm } from '@/features/expenseForm/useExpenseForm';
 import { useUndoOnLeave } from '@/features/expenseForm/useUndoOnLeave';
 import { DeleteExpenseSheet } from '@/features/expenses/DeleteExpenseSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Expense } from '@/lib/model';
 
 interface ExpenseEditorProps {

@@ -6,7 +6,6 @@ import {
   useRef,
 } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SegmentedControl } from '@/components/form/SegmentedControl';
 import { useScrollContentStyle } from '@/components/layout/useScrollContentStyle';
@@ -26,6 +25,7 @@ import {
 import { MemoField, NameField } from '@/features/expenseForm/TextFields';
 import type { ExpenseFormController } from '@/features/expenseForm/useExpenseForm';
 import { useFormField } from '@/features/expenseForm/useFormField';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getMonth } from '@/lib/dates';
 import { EXPENSE_KINDS, type IsoMonth } from '@/lib/model';
 import { CARD_GAP } from '@/theme/metrics';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { MonthSheet } from '@/components/sheet/MonthSheet';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { IsoMonth } from '@/lib/model';
 
 interface FirstMonthSheetProps {

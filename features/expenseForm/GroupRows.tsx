@@ -1,15 +1,15 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { useTranslation } from 'react-i18next';
 import { SelectRow } from '@/components/form/SelectRow';
 import { useFormField } from '@/features/expenseForm/useFormField';
 import { NewMethodField } from '@/features/groups/NewMethodField';
 import { toGroupOption, useGroups } from '@/hooks/useGroups';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function CategoryRow() {
   const { t } = useTranslation();
   const { value, setValue } = useFormField('categoryId');
-  const options = useGroups().categories.map(toGroupOption);
+  const options = useGroups().listGroups('categories').map(toGroupOption);
   return (
     <SelectRow
       icon={LayoutGrid}
@@ -24,7 +24,7 @@ export function CategoryRow() {
 export function PaymentMethodRow() {
   const { t } = useTranslation();
   const { value, setValue } = useFormField('paymentMethodId');
-  const methodOptions = useGroups().paymentMethods.map(toGroupOption);
+  const methodOptions = useGroups().listGroups('paymentMethods').map(toGroupOption);
   return (
     <SelectRow
       icon={CreditCard}

@@ -5,9 +5,9 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import type { ExpenseFormController } from '@/features/expenseForm/useExpenseForm';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Asks before the screen closes with unsaved edits. */
 export function LeaveGuard({ form }: { form: ExpenseFormController }) {

@@ -2,7 +2,6 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Gift from 'lucide-react-native/icons/gift';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useTranslation } from 'react-i18next';
 import { Touchable } from '@/components/button/Touchable';
 import { DateRow } from '@/components/form/DateRow';
 import { Icon } from '@/components/Icon';
@@ -10,6 +9,7 @@ import { Row } from '@/components/list/Row';
 import { RowGroup } from '@/components/list/RowGroup';
 import { useFormField } from '@/features/expenseForm/useFormField';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getDayOfMonth } from '@/lib/dates';
 import type { IsoDate } from '@/lib/model';
 

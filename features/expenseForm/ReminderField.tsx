@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/list/RowGroup';
 import { applyFormValues } from '@/features/expenseForm/applyForm';
 import type { FormValues } from '@/features/expenseForm/formSchema';
 import { useFormField } from '@/features/expenseForm/useFormField';
 import { ReminderSwitchRow } from '@/features/reminders/ReminderSwitchRow';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getMonth } from '@/lib/dates';
 import type { Expense } from '@/lib/model';
 

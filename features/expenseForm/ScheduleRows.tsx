@@ -1,7 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useTranslation } from 'react-i18next';
 import { DateRow } from '@/components/form/DateRow';
 import { PickerRow } from '@/components/form/PickerRow';
 import { SelectRow } from '@/components/form/SelectRow';
@@ -9,6 +8,7 @@ import { FirstMonthSheet } from '@/features/expenseForm/FirstMonthSheet';
 import { useFormField } from '@/features/expenseForm/useFormField';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTranslation } from '@/hooks/useTranslation';
 import { INTERVAL_MONTHS, type IsoMonth } from '@/lib/model';
 import { getFirstBillingMonth } from '@/lib/schedule';
 

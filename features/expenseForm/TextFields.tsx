@@ -2,7 +2,6 @@ import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
 import Type from 'lucide-react-native/icons/type';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FieldError } from '@/components/form/FieldError';
 import { Input } from '@/components/form/Input';
@@ -11,6 +10,7 @@ import { Icon } from '@/components/Icon';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
 import { useFormField } from '@/features/expenseForm/useFormField';
+import { useTranslation } from '@/hooks/useTranslation';
 import { GUTTER } from '@/theme/metrics';
 
 // Neither input sets maxLength, which breaks Hangul composition at the limit.

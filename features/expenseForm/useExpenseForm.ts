@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   ALL_MONTHS,
   applyFormValues,
@@ -18,6 +17,7 @@ import { useHaptics } from '@/hooks/useHaptics';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useWrite } from '@/hooks/useWrite';
 import { getFirstDate, getMonth } from '@/lib/dates';
 import type { Expense, IsoMonth } from '@/lib/model';

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { FormError, FormValues } from '@/features/expenseForm/formSchema';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Subscribes to one field of the enclosing form. */
 export function useFormField<Name extends keyof FormValues>(

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '@/components/button/FloatingButton';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function AddExpenseButton() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { SheetButton } from '@/components/sheet/SheetButton';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useWrite } from '@/hooks/useWrite';
 import { canStopExpense, getDefaultStopDate } from '@/lib/lifecycle';
 import type { Expense } from '@/lib/model';

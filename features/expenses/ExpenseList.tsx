@@ -1,17 +1,17 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useState } from 'react';
 import { Button } from '@/components/button/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SearchField } from '@/components/form/SearchField';
-import { ScreenList } from '@/components/layout/ScreenList';
 import { SplitRow } from '@/components/layout/SplitRow';
-import { ListCell } from '@/components/list/ListCell';
+import { CardList } from '@/components/list/CardList';
 import { Text } from '@/components/Text';
 import { DeleteExpenseSheet } from '@/features/expenses/DeleteExpenseSheet';
 import { ExpenseRow } from '@/features/expenses/ExpenseRow';
 import { FilterChips } from '@/features/expenses/FilterChips';
+import type { ExpenseListEntry } from '@/features/expenses/listEntries';
 import { useExpenseEntries } from '@/features/expenses/useExpenseEntries';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Expense } from '@/lib/model';
 import { formatKrw } from '@/lib/money';
 import { replaceFilters, updateFilters, useViewStore } from '@/store/viewStore';
@@ -40,6 +40,12 @@ export function ExpenseList() {
   const sortOrder = useViewStore((state) => state.sortOrder);
   const entries = useExpenseEntries(filters, sortOrder);
   const [expenseToDelete, setExpenseToDelete] = useState<Expense | null>(null);
+  const renderRow = useCallback(
+    (entry: ExpenseListEntry) => (
+      <ExpenseRow entry={entry} onDelete={setExpenseToDelete} />
+    ),
+    []
+  );
 
   const summary = (
     <SplitRow paddingHorizontal={4} paddingBottom={8}>
@@ -60,19 +66,12 @@ export function ExpenseList() {
         onChange={(query) => updateFilters({ query })}
       />
       <FilterChips />
-      <ScreenList
+      <CardList
         data={entries}
         scrollResetKey={JSON.stringify([filters, sortOrder])}
         keyExtractor={({ expense }) => expense.id}
-        renderItem={({ item, index }) => (
-          <ListCell
-            isFullWidth
-            isFirst={index === 0}
-            isLast={index === entries.length - 1}
-          >
-            <ExpenseRow entry={item} onDelete={setExpenseToDelete} />
-          </ListCell>
-        )}
+        isFullWidth
+        renderRow={renderRow}
         ListHeaderComponent={entries.length > 0 ? summary : null}
         ListEmptyComponent={NoMatches}
       />

@@ -2,7 +2,6 @@ import { View } from '@tamagui/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/button/PillButton';
 import { OptionRow } from '@/components/form/OptionRow';
 import { ChipBar } from '@/components/layout/ChipBar';
@@ -11,6 +10,7 @@ import { SheetCloseButton } from '@/components/sheet/SheetButton';
 import { type FilterChoice, useFilterGroups } from '@/features/expenses/useFilterGroups';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinLabels } from '@/lib/text';
 import { updateFilters, useViewStore } from '@/store/viewStore';
 

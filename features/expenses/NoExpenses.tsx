@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function NoExpenses() {
   const { t } = useTranslation();

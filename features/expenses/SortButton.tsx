@@ -1,8 +1,8 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/button/PillButton';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinLabels } from '@/lib/text';
 import { SORT_ORDERS, setSortOrder, useViewStore } from '@/store/viewStore';
 

@@ -17,6 +17,7 @@ export interface ExpenseListEntry {
   /** The price of that payment, or the regular price if there is none. */
   price: Money | null;
   priceKrw: number;
+  searchText: string;
 }
 
 interface EntryOptions {
@@ -24,6 +25,14 @@ interface EntryOptions {
   month: IsoMonth | null;
   usdKrwRate: number;
 }
+
+/** An expense that still has its preset's name is also found by the preset's other names. */
+const getSearchText = memoizeByReference(({ name, memo, presetKey }: Expense) => {
+  const ownText = createSearchText([name, memo]);
+  const preset = findPreset(presetKey);
+  const hasPresetName = preset && (name === preset.name || name === preset.nameKo);
+  return hasPresetName ? `${ownText}\n${getPresetSearchText(preset)}` : ownText;
+});
 
 export function createListEntry(
   expense: Expense,
@@ -41,16 +50,9 @@ export function createListEntry(
     date: payment?.date ?? null,
     price,
     priceKrw: price ? convertToKrw(price, usdKrwRate) : 0,
+    searchText: getSearchText(expense),
   };
 }
-
-/** An expense that still has its preset's name is also found by the preset's other names. */
-const getSearchText = memoizeByReference(({ name, memo, presetKey }: Expense) => {
-  const ownText = createSearchText([name, memo]);
-  const preset = findPreset(presetKey);
-  const hasPresetName = preset && (name === preset.name || name === preset.nameKo);
-  return hasPresetName ? `${ownText}\n${getPresetSearchText(preset)}` : ownText;
-});
 
 function matchesGroup<Value>(selectedValues: Value[], value: Value): boolean {
   return selectedValues.length === 0 || selectedValues.includes(value);
@@ -67,5 +69,5 @@ export function filterEntries(
       matchesGroup(filters.categoryIds, expense.categoryId) &&
       matchesGroup(filters.paymentMethodIds, expense.paymentMethodId)
   );
-  return searchItems(chipMatches, filters.query, ({ expense }) => getSearchText(expense));
+  return searchItems(chipMatches, filters.query, ({ searchText }) => searchText);
 }

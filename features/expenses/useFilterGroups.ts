@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Option } from '@/components/form/OptionRow';
 import { toGroupOption, useGroups } from '@/hooks/useGroups';
+import { useTranslation } from '@/hooks/useTranslation';
 import { EXPENSE_KINDS } from '@/lib/model';
 import { useHousehold } from '@/store/householdContext';
 import { updateFilters, useViewStore } from '@/store/viewStore';
@@ -26,7 +26,7 @@ function createChoices<Value extends string | null>(
 
 export function useFilterGroups() {
   const { t } = useTranslation();
-  const { categories, paymentMethods, getPaymentMethod } = useGroups();
+  const { listGroups, getPaymentMethod } = useGroups();
   const kinds = useViewStore(({ filters }) => filters.kinds);
   const categoryIds = useViewStore(({ filters }) => filters.categoryIds);
   const methodIds = useViewStore(({ filters }) => filters.paymentMethodIds);
@@ -38,7 +38,8 @@ export function useFilterGroups() {
     value,
     label: t(`expense.kind.${value}`),
   }));
-  const methodOptions: Option<string | null>[] = paymentMethods.map(toGroupOption);
+  const methodOptions: Option<string | null>[] =
+    listGroups('paymentMethods').map(toGroupOption);
   if (hasExpenseWithoutMethod || methodIds.includes(null)) {
     methodOptions.push({ value: null, ...getPaymentMethod(null) });
   }
@@ -52,8 +53,10 @@ export function useFilterGroups() {
     },
     {
       label: t('fields.category'),
-      choices: createChoices(categories.map(toGroupOption), categoryIds, (values) =>
-        updateFilters({ categoryIds: values })
+      choices: createChoices(
+        listGroups('categories').map(toGroupOption),
+        categoryIds,
+        (values) => updateFilters({ categoryIds: values })
       ),
     },
     {

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/button/Touchable';
 import { Icon } from '@/components/Icon';
 import { GROUP_COLORS } from '@/data/groupColors';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface ColorPickerProps {
   value: string;

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { OTHER_CATEGORY_ID } from '@/data/categories';
 import { type LabeledGroup, useGroups } from '@/hooks/useGroups';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useWrite } from '@/hooks/useWrite';
 import type { GroupType } from '@/navigation/routes';
 import { useExpenses } from '@/store/householdContext';

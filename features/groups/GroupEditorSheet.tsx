@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button/Button';
 import { ColorDot } from '@/components/ColorDot';
 import { TextField } from '@/components/form/TextField';
@@ -9,6 +8,7 @@ import { useSheetAction } from '@/components/sheet/useSheetAction';
 import { ColorPicker } from '@/features/groups/ColorPicker';
 import { findGroupNameError } from '@/features/groups/groupName';
 import { type LabeledGroup, useGroups } from '@/hooks/useGroups';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useWrite } from '@/hooks/useWrite';
 import { pickGroupColor } from '@/lib/groups';
 import { normalizeText } from '@/lib/text';
@@ -23,7 +23,9 @@ interface GroupEditorProps {
 function GroupForm({ groupType, group }: GroupEditorProps) {
   const { t } = useTranslation();
   const runWrite = useWrite();
-  const otherGroups = useGroups()[groupType].filter(({ id }) => id !== group?.id);
+  const otherGroups = useGroups()
+    .listGroups(groupType)
+    .filter(({ id }) => id !== group?.id);
   const [label, setLabel] = useState(group?.label ?? '');
   const [color, setColor] = useState(group?.color ?? pickGroupColor(otherGroups));
   const [error, setError] = useState<string | null>(null);

@@ -2,7 +2,6 @@ import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button/Button';
 import { IconButton } from '@/components/button/IconButton';
 import { ColorDot } from '@/components/ColorDot';
@@ -14,6 +13,7 @@ import { DeleteGroupSheet } from '@/features/groups/DeleteGroupSheet';
 import { GroupEditorSheet } from '@/features/groups/GroupEditorSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { type LabeledGroup, useGroups } from '@/hooks/useGroups';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { GroupType } from '@/navigation/routes';
 
 function GroupRow(props: { groupType: GroupType; group: LabeledGroup }) {
@@ -47,7 +47,7 @@ function GroupRow(props: { groupType: GroupType; group: LabeledGroup }) {
 
 export function GroupManager({ groupType }: { groupType: GroupType }) {
   const { t } = useTranslation();
-  const groups = useGroups()[groupType];
+  const groups = useGroups().listGroups(groupType);
   const createSheet = useDisclosure();
   const createButton = (
     <Button label={t(`groups.${groupType}.create`)} onPress={createSheet.open} />

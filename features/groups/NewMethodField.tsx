@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/button/PillButton';
 import { TextField } from '@/components/form/TextField';
 import { LinkRow } from '@/components/list/LinkRow';
@@ -9,6 +8,7 @@ import { useSheetAction } from '@/components/sheet/useSheetAction';
 import { findGroupNameError } from '@/features/groups/groupName';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useGroups } from '@/hooks/useGroups';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useWrite } from '@/hooks/useWrite';
 import { pickGroupColor } from '@/lib/groups';
 import { normalizeText } from '@/lib/text';
@@ -16,7 +16,7 @@ import { normalizeText } from '@/lib/text';
 /** A row inside a sheet that turns into a name field and creates a payment method. */
 export function NewMethodField({ onCreate }: { onCreate: (methodId: string) => void }) {
   const { t } = useTranslation();
-  const { paymentMethods } = useGroups();
+  const paymentMethods = useGroups().listGroups('paymentMethods');
   const runWrite = useWrite();
   const field = useDisclosure();
   const [name, setName] = useState('');

@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/button/Touchable';
 import { Tile } from '@/components/expense/Tile';
@@ -10,6 +9,7 @@ import type { Preset } from '@/data/presetCatalog';
 import { getPresetName } from '@/features/presets/presetList';
 import { useColors } from '@/hooks/useColors';
 import { useGroups } from '@/hooks/useGroups';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinLabels } from '@/lib/text';
 import { CARD_RADIUS } from '@/theme/metrics';
 
@@ -26,9 +26,9 @@ export const PresetCard = memo(function PresetCard({
   isAdded,
   onPress,
 }: PresetCardProps) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const colors = useColors();
-  const name = getPresetName(preset, i18n.language);
+  const name = getPresetName(preset, language);
   const category = useGroups().getCategory(preset.categoryId).label;
   const currency = t(`expense.currency.${preset.currency}`);
 

@@ -1,6 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/button/Button';
 import { PillButton } from '@/components/button/PillButton';
@@ -14,6 +13,7 @@ import { PRESET_CARD_MARGIN, PresetCard } from '@/features/presets/PresetCard';
 import { listPresets, type PresetChip } from '@/features/presets/presetList';
 import { useAddPreset } from '@/features/presets/useAddPreset';
 import { useContentWidth } from '@/hooks/useContentWidth';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useExpenses } from '@/store/householdContext';
 import { GUTTER } from '@/theme/metrics';
 

@@ -1,5 +1,6 @@
 import { PRESETS, type Preset, type PresetGroup } from '@/data/presetCatalog';
 import { memoizeByReference } from '@/lib/memoizeByReference';
+import type { Language } from '@/lib/model';
 import { createSearchText, searchItems } from '@/lib/search';
 import { toNameKey } from '@/lib/text';
 
@@ -12,7 +13,7 @@ export const getPresetSearchText = memoizeByReference(
   ({ name, nameKo, aliases }: Preset) => createSearchText([name, nameKo, ...aliases])
 );
 
-export function getPresetName(preset: Preset, language: string): string {
+export function getPresetName(preset: Preset, language: Language): string {
   return language === 'ko' ? preset.nameKo : preset.name;
 }
 

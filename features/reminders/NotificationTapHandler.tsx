@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { closeAllSheets } from '@/components/sheet/openSheets';
 import { resolveTapDestination } from '@/features/reminders/tapDestination';
 import { useToast } from '@/hooks/useToast';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { NotificationTarget } from '@/services/reminders/reminderScheduler';
 import { useServices } from '@/services/servicesContext';
 import { useHouseholdStore } from '@/store/householdContext';

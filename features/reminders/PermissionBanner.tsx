@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
 import { useOpenSystemPage } from '@/features/reminders/useOpenSystemPage';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function PermissionBanner() {
   const { t } = useTranslation();

@@ -1,17 +1,16 @@
 import { View } from '@tamagui/core';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ExpenseTile } from '@/components/expense/ExpenseTile';
 import { SwitchRow } from '@/components/form/SwitchRow';
-import { ScreenList } from '@/components/layout/ScreenList';
 import { SectionHeader } from '@/components/layout/SectionHeader';
-import { ListCell } from '@/components/list/ListCell';
+import { CardList } from '@/components/list/CardList';
 import { useReminderState } from '@/features/reminders/ReminderProvider';
 import { ReminderSettings } from '@/features/reminders/ReminderSettings';
 import { ReminderStatusCard } from '@/features/reminders/ReminderStatusCard';
 import { useReminderFormat } from '@/features/reminders/useReminderFormat';
 import { useReminderTiming } from '@/features/reminders/useReminderTiming';
 import { useSetReminder } from '@/features/reminders/useSetReminder';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Payment } from '@/lib/payments';
 import { useExpenses } from '@/store/householdContext';
 import { CARD_GAP } from '@/theme/metrics';
@@ -46,14 +45,10 @@ export function ReminderList() {
   );
 
   return (
-    <ScreenList
+    <CardList
       data={payments}
       keyExtractor={({ expense }) => expense.id}
-      renderItem={({ item, index }) => (
-        <ListCell isFirst={index === 0} isLast={index === payments.length - 1}>
-          <ReminderListRow payment={item} />
-        </ListCell>
-      )}
+      renderRow={(payment) => <ReminderListRow payment={payment} />}
       ListHeaderComponent={
         <View gap={CARD_GAP} paddingBottom={8}>
           <ReminderStatusCard />

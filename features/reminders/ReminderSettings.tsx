@@ -1,7 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Send from 'lucide-react-native/icons/send';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { LinkRow } from '@/components/list/LinkRow';
 import { RowGroup } from '@/components/list/RowGroup';
@@ -10,6 +9,7 @@ import { ReminderTimeRow } from '@/features/reminders/ReminderTimeRow';
 import { TEST_REMINDER_DELAY_SECONDS } from '@/features/reminders/reminderSync';
 import { useOpenSystemPage } from '@/features/reminders/useOpenSystemPage';
 import { useToast } from '@/hooks/useToast';
+import { useTranslation } from '@/hooks/useTranslation';
 import { logError } from '@/lib/logError';
 
 /** Android 12. Earlier versions need no permission for exact alarms. */

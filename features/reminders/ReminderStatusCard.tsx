@@ -1,7 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
 import { PermissionBanner } from '@/features/reminders/PermissionBanner';
 import { useReminderState, useReminderSync } from '@/features/reminders/ReminderProvider';
@@ -9,6 +8,7 @@ import { needsReminder } from '@/features/reminders/syncTriggers';
 import { useReminderFormat } from '@/features/reminders/useReminderFormat';
 import { useScheduledReminderCount } from '@/features/reminders/useReminderStatus';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { addDays } from '@/lib/dates';
 import { useClockStore } from '@/store/clockStore';
 import { useHousehold } from '@/store/householdContext';

@@ -1,9 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { useReminderFormat } from '@/features/reminders/useReminderFormat';
 import { useIsPermissionDenied } from '@/features/reminders/useReminderStatus';
 import { useReminderTiming } from '@/features/reminders/useReminderTiming';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Expense } from '@/lib/model';
 
 function useReminderDescription(expense: Expense): string {

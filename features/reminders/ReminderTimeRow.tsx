@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/list/LinkRow';
 import { ReminderTimeSheet } from '@/features/reminders/ReminderTimeSheet';
 import { useReminderFormat } from '@/features/reminders/useReminderFormat';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function ReminderTimeRow() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@/hooks/useToast';
+import { useTranslation } from '@/hooks/useTranslation';
 import { logError } from '@/lib/logError';
 import { useServices } from '@/services/servicesContext';
 import type { SystemService } from '@/services/system/systemService';

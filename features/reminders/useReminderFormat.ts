@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatTime } from '@/lib/dateFormat';
 import { addDays } from '@/lib/dates';
 import type { IsoDate } from '@/lib/model';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button/Button';
 import { TextField } from '@/components/form/TextField';
 import { Sheet } from '@/components/sheet/Sheet';
@@ -7,6 +6,7 @@ import { SheetButton } from '@/components/sheet/SheetButton';
 import { Text } from '@/components/Text';
 import { useBackUp } from '@/features/backup/useBackUp';
 import { useReplaceHousehold } from '@/features/backup/useReplaceHousehold';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createEmptyHousehold } from '@/lib/household';
 import { toNameKey } from '@/lib/text';
 

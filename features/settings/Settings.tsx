@@ -7,7 +7,6 @@ import Info from 'lucide-react-native/icons/info';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { LinkRow } from '@/components/list/LinkRow';
 import { Row } from '@/components/list/Row';
@@ -24,6 +23,7 @@ import { AppearanceSettings } from '@/features/settings/AppearanceSettings';
 import { DeleteAllSheet } from '@/features/settings/DeleteAllSheet';
 import { MoneySettings } from '@/features/settings/MoneySettings';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTranslation } from '@/hooks/useTranslation';
 
 function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
