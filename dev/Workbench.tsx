@@ -11,6 +11,7 @@ export function Workbench() {
   useEffect(() => {
     const timer = setInterval(() => {
       const phone = frameRef.current?.contentWindow?.window;
+      if (phone) globalThis.devScheduler = phone.devScheduler;
       setSnapshot(
         phone?.devControls ? { phone, time: phone.devControls.getTime() } : null
       );

@@ -1,3 +1,5 @@
+/* biome-ignore-all lint/complexity/noImportantStyles: overrides libraries' inline styles */
+
 /* Breaks Korean lines between words, as the app does on iOS. */
 #root {
   word-break: keep-all;
@@ -5,14 +7,13 @@
 
 /* A covered screen keeps its size on a phone. At size 0, FlashList renders every row. */
 #root [aria-hidden="true"][style*="display: none"] {
-  /* biome-ignore lint/complexity/noImportantStyles: overrides the navigator's inline style */
   display: flex !important;
   visibility: hidden;
 }
 
 /* Unlike a phone, a browser scrolls `overflow: hidden` to reveal a focused input. */
 #root [role="dialog"] > div {
-  overflow: clip;
+  overflow: clip !important;
 }
 
 .workbench,
@@ -57,7 +58,7 @@
 .panel {
   display: flex;
   flex-direction: column;
-  width: 400px;
+  width: 430px;
   height: var(--frame-height);
 }
 

@@ -214,6 +214,9 @@ export const en = {
       intervalTitle: 'When does the new cycle start?',
       intervalHint:
         'Its first payment is in that month. Earlier months stay as they are.',
+      kindTitle: 'Make it a one-time expense?',
+      kindHint: 'Its past payments are removed from every month.',
+      kindConfirm: 'Make it one-time',
       fromThisMonth: 'From this month on',
       fromMonth: 'From {{month}} on',
       correctAll: 'Correct all months',
@@ -402,10 +405,10 @@ export const en = {
     restored: 'Backup restored',
     madeOn: 'Made on',
     reading: 'Reading the file…',
+    tooLarge: 'This file is over the {{maxMegabytes}} MB limit.',
     readFailed: "Couldn't read that file. Save it to this phone and try again.",
     shareFailed: "Couldn't create the file, try again",
     errors: {
-      tooLarge: 'This file is over the 100 MB limit. Nothing was changed.',
       truncated: 'This backup is cut off or damaged. Nothing was changed.',
       foreign: "This isn't a Jeonnal backup. Nothing was changed.",
       newer:
@@ -448,7 +451,6 @@ export const en = {
       paymentMethods_other: '{{count}} payment methods will be created',
     },
     fileErrors: {
-      tooLarge: 'This file is over the 10 MB limit.',
       tooManyRows: 'This sheet is over the limit of 20,000 rows.',
       encoding:
         "The file isn't text in this encoding. Choose the other one, or save the sheet as CSV UTF-8.",

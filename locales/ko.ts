@@ -142,7 +142,7 @@ export const ko: typeof en = {
   },
   expenses: {
     emptyTitle: '아직 등록한 지출이 없어요',
-    emptyMessage: '고정 지출을 등록해 두면 결제 전날 미리 알려 드려요.',
+    emptyMessage: '고정 지출을 등록해 두면\n결제 전날 미리 알려 드려요.',
     addFromPresets: '목록에서 추가',
     addManually: '직접 입력하기',
     search: '이름이나 메모 검색',
@@ -216,6 +216,9 @@ export const ko: typeof en = {
       priceHint: '그 전 달까지는 기존 금액이 유지돼요.',
       intervalTitle: '언제부터 바뀐 주기인가요?',
       intervalHint: '그달에 새 주기의 첫 결제가 잡히고, 이전 내역은 그대로예요.',
+      kindTitle: '일회성 지출로 바꿀까요?',
+      kindHint: '지난 결제 내역이 모두 사라져요.',
+      kindConfirm: '일회성으로 바꾸기',
       fromThisMonth: '이번 달부터',
       fromMonth: '{{month}}부터',
       correctAll: '전체 기간 수정',
@@ -236,7 +239,7 @@ export const ko: typeof en = {
     ownAmount: '금액 조정',
     skipped: '건너뜀',
     overrideAmount: '이번 결제 금액',
-    overrideHint: '이 결제 한 건만 바뀌어요. 평소 금액은 {{amount}}이에요.',
+    overrideHint: '이 결제 한 건만 바뀌어요. (평소 {{amount}})',
     skip: '이번 결제 건너뛰기',
     undoSkip: '건너뛰기 취소',
     undoAmount: '평소 금액으로 되돌리기',
@@ -402,10 +405,10 @@ export const ko: typeof en = {
     restored: '백업을 복원했어요',
     madeOn: '백업한 날',
     reading: '파일을 읽고 있어요…',
+    tooLarge: '{{maxMegabytes}}MB가 넘는 파일은 열 수 없어요.',
     readFailed: '파일을 읽지 못했어요. 휴대폰에 저장한 뒤 다시 시도해 주세요.',
     shareFailed: '파일을 만들지 못했어요. 다시 시도해 주세요',
     errors: {
-      tooLarge: '100MB가 넘는 파일은 복원할 수 없어요. 기존 데이터는 그대로예요.',
       truncated: '백업 파일이 잘렸거나 손상됐어요. 기존 데이터는 그대로예요.',
       foreign: '전날의 백업 파일이 아니에요. 기존 데이터는 그대로예요.',
       newer:
@@ -448,7 +451,6 @@ export const ko: typeof en = {
       paymentMethods_other: '결제 수단 {{count}}개를 새로 만들어요',
     },
     fileErrors: {
-      tooLarge: '10MB가 넘는 파일은 가져올 수 없어요.',
       tooManyRows: '20,000행이 넘는 파일은 가져올 수 없어요.',
       encoding:
         '이 인코딩으로는 파일을 읽을 수 없어요. 다른 인코딩을 고르거나 CSV UTF-8 형식으로 다시 저장해 주세요.',

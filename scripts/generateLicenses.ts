@@ -24,7 +24,7 @@ const licenses = [...Object.keys(dependencies), 'simple-icons'].sort().map((name
   const manifest = JSON.parse(
     readFileSync(path.join(packageDirectory, 'package.json'), 'utf8')
   );
-  const text = readLicenseText(packageDirectory) ?? manifest.homepage ?? '';
+  const text = readLicenseText(packageDirectory) ?? manifest.license;
   return { name, license: manifest.license ?? text.split(/\s/)[0], text };
 });
 

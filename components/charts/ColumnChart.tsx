@@ -17,8 +17,8 @@ interface Column {
   value: number;
   color: string;
   label: string;
-  /** Defaults to `label` and `valueLabel`. */
-  accessibleLabel?: string;
+  /** For screen readers only. */
+  description?: string;
   /** Shown above the bar. */
   valueLabel?: string;
   onPress: () => void;
@@ -59,10 +59,10 @@ export function ColumnChart({ columns, width, maxBarHeight }: ColumnChartProps) 
           ))}
         </Canvas>
       </View>
-      {columns.map(({ key, value, label, valueLabel, accessibleLabel, onPress }) => (
+      {columns.map(({ key, value, label, valueLabel, description, onPress }) => (
         <Touchable
           key={key}
-          label={accessibleLabel ?? joinLabels(label, valueLabel)}
+          label={joinLabels(label, valueLabel, description)}
           onPress={onPress}
           style={styles.column}
         >

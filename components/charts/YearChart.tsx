@@ -7,23 +7,22 @@ import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
 import { useCardInnerWidth } from '@/hooks/useContentWidth';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { useTranslation } from '@/hooks/useTranslation';
 import type { IsoMonth } from '@/lib/model';
 import { formatKrw } from '@/lib/money';
 import type { MonthTotal, YearSummary } from '@/lib/totals';
 
 interface YearChartProps {
   summary: YearSummary;
+  caption?: string;
   maxBarHeight: number;
 }
 
 /** Twelve monthly totals. The heaviest month is highlighted until another is tapped. */
-export function YearChart({ summary, maxBarHeight }: YearChartProps) {
-  const { t } = useTranslation();
+export function YearChart({ summary, caption, maxBarHeight }: YearChartProps) {
   const colors = useColors();
   const width = useCardInnerWidth();
   const { formatDate, formatNarrowMonth } = useDateFormat();
-  const { months, totalKrw, averageKrw } = summary;
+  const { months, totalKrw } = summary;
   const [tappedMonth, setTappedMonth] = useState<IsoMonth | null>(null);
 
   const highlighted =
@@ -39,7 +38,7 @@ export function YearChart({ summary, maxBarHeight }: YearChartProps) {
     value: entry.totalKrw,
     color: entry === highlighted ? colors.chartAccent : colors.inactive,
     label: formatNarrowMonth(entry.month),
-    accessibleLabel: describeMonth(entry),
+    description: describeMonth(entry),
     onPress: () => setTappedMonth(entry.month),
   }));
 
@@ -50,9 +49,7 @@ export function YearChart({ summary, maxBarHeight }: YearChartProps) {
           {formatKrw(totalKrw)}
         </FittedText>
         <View alignItems="flex-end" marginLeft="auto" flexShrink={1}>
-          <Text variant="small">
-            {t('common.monthlyAverage', { amount: formatKrw(averageKrw) })}
-          </Text>
+          {caption !== undefined && <Text variant="small">{caption}</Text>}
           <Text variant="smallStrong" color="accentText">
             {describeMonth(highlighted)}
           </Text>

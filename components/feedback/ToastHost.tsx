@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PillButton } from '@/components/button/PillButton';
 import { Icon } from '@/components/Icon';
+import { useIsCoveredBySheet } from '@/components/sheet/openSheets';
 import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
 import { useContentWidth } from '@/hooks/useContentWidth';
@@ -32,7 +33,7 @@ function ToastCard({ toast, index, handleClose }: ToastItemRenderProps) {
       paddingLeft={GUTTER}
       paddingRight={action ? 4 : GUTTER}
       paddingVertical={4}
-      backgroundColor="raised"
+      backgroundColor="selected"
       borderColor="hairline"
       borderWidth={1}
       borderRadius={CARD_RADIUS}
@@ -61,12 +62,17 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const contentWidth = useContentWidth();
+  // At the bottom, a toast would cover an open sheet's buttons.
+  const isSheetOpen = useIsCoveredBySheet();
+  const offset = isSheetOpen
+    ? { top: insets.top }
+    : { bottom: insets.bottom + bottomOffset };
   return (
-    <Toast position="bottom-center" visibleToasts={1}>
+    <Toast position={isSheetOpen ? 'top-center' : 'bottom-center'} visibleToasts={1}>
       <Toast.Viewport
         portalToRoot={false}
         aria-label={t('common.messages')}
-        bottom={insets.bottom + bottomOffset}
+        {...offset}
         maxWidth={contentWidth}
       >
         <Toast.List renderItem={(props) => <ToastCard {...props} />} />

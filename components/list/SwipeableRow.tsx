@@ -44,7 +44,7 @@ function SwipeActionButton({ label, icon, tone, onPress }: SwipeAction) {
 interface SwipeableRowProps {
   itemId: string;
   actions: SwipeAction[];
-  children: ReactNode;
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps) {
@@ -89,13 +89,12 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps) {
       onSwipeableClose={handleClose}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
-      <View style={openItemId !== null && styles.untouchable}>{children}</View>
+      {children(openItemId !== null)}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none' },
   actions: { flexDirection: 'row' },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
 });

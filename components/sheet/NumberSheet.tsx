@@ -36,6 +36,7 @@ function NumberForm<Value>(props: NumberSheetProps<Value>) {
       <TextField
         {...inputProps}
         label={props.inputLabel}
+        selectTextOnFocus
         autoFocus={props.autoFocus}
         leading={<Text variant="bodyStrong">{props.symbol}</Text>}
         error={hasSubmitted && 'error' in result ? result.error : null}

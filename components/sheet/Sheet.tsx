@@ -2,33 +2,24 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { XStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
-import {
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/button/IconButton';
-import { registerSheet, useIsCoveredBySheet } from '@/components/sheet/openSheets';
+import { useIsCoveredBySheet } from '@/components/sheet/openSheets';
 import { SheetBackdrop } from '@/components/sheet/SheetBackdrop';
 import { SheetSurface } from '@/components/sheet/SheetSurface';
 import { SheetContext } from '@/components/sheet/sheetContext';
+import {
+  SHEET_ANIMATION_MS,
+  useSheetLifecycle,
+} from '@/components/sheet/useSheetLifecycle';
 import { Text } from '@/components/Text';
 import { useTranslation } from '@/hooks/useTranslation';
 import { CARD_GAP, GUTTER, MAX_CONTENT_WIDTH } from '@/theme/metrics';
 
-const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
+const ANIMATION = { duration: SHEET_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
 
 export interface SheetProps {
   title: string;
@@ -46,38 +37,8 @@ export function Sheet(props: SheetProps & { children: ReactNode }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const sheetRef = useRef<BottomSheet>(null);
-  const [isClosing, setIsClosing] = useState(false);
-
-  const closeSheet = useCallback(() => {
-    Keyboard.dismiss();
-    // Unlike close, forceClose is not interrupted by a keyboard or layout change.
-    sheetRef.current?.forceClose();
-    setIsClosing(true);
-  }, []);
+  const { sheetRef, closeSheet } = useSheetLifecycle(onClose);
   const isCovered = useIsCoveredBySheet(closeSheet);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    const unregisterSheet = registerSheet(closeSheet);
-    // The newest listener runs first, so the back button closes the top sheet.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => {
-      unregisterSheet();
-      subscription.remove();
-    };
-  }, [closeSheet]);
-
-  // BottomSheet never calls onClose if it is closed before it has started to open.
-  const finishClosing = useEffectEvent(onClose);
-  useEffect(() => {
-    if (!isClosing) return;
-    const timer = setTimeout(() => finishClosing(), ANIMATION.duration);
-    return () => clearTimeout(timer);
-  }, [isClosing]);
 
   return (
     <Portal>

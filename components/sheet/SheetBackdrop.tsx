@@ -1,16 +1,34 @@
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { BlurView } from 'expo-blur';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  useAnimatedProps,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import { useCloseSheet } from '@/components/sheet/sheetContext';
 import { useAppColorScheme, useColors } from '@/hooks/useColors';
+
+const AnimatedBlurView = Animated.createAnimatedComponent(BlurView);
+const BLUR_INTENSITY = 16;
+/** The values of `animatedIndex` for a closed and an open sheet. */
+const INDEX_RANGE = [-1, 0];
 
 export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps) {
   const colors = useColors();
   const colorScheme = useAppColorScheme();
   const closeSheet = useCloseSheet();
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(animatedIndex.value, [-1, 0], [0, 1], 'clamp'),
+  // A blur does not render at partial opacity, so its intensity is animated instead.
+  const blurProps = useAnimatedProps(() => ({
+    intensity: interpolate(
+      animatedIndex.get(),
+      INDEX_RANGE,
+      [0, BLUR_INTENSITY],
+      'clamp'
+    ),
+  }));
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), INDEX_RANGE, [0, 1], 'clamp'),
   }));
 
   // The second tap of a double tap lands here while the sheet is still opening.
@@ -19,13 +37,20 @@ export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps) {
   }
 
   return (
-    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
-      <BlurView intensity={24} tint={colorScheme} style={StyleSheet.absoluteFill} />
-      <Pressable
-        tabIndex={-1}
-        onPress={handlePress}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={handlePress}
+      style={StyleSheet.absoluteFill}
+    >
+      <AnimatedBlurView
+        animatedProps={blurProps}
+        tint={colorScheme}
+        style={StyleSheet.absoluteFill}
       />
-    </Animated.View>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+      />
+    </Pressable>
   );
 }

@@ -3,42 +3,34 @@ import { useState } from 'react';
 import { TaskProgress } from '@/components/feedback/TaskProgress';
 import { FieldError } from '@/components/form/FieldError';
 import { LinkRow } from '@/components/list/LinkRow';
-import {
-  type Backup,
-  BackupError,
-  MAX_BACKUP_BYTES,
-  parseBackup,
-} from '@/features/backup/backupFormat';
+import { type Backup, BackupError, parseBackup } from '@/features/backup/backupFormat';
 import { RestoreSheet } from '@/features/backup/RestoreSheet';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useFilePicker } from '@/hooks/useFilePicker';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useServices } from '@/services/servicesContext';
+
+const MAX_BACKUP_MEGABYTES = 100;
 
 export function RestoreRow() {
   const { t } = useTranslation();
-  const { files } = useServices();
   const [progress, setProgress] = useState<number | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [backup, setBackup] = useState<Backup | null>(null);
 
-  const pickBackup = useSingleFlight(async () => {
-    setErrorMessage(null);
+  const { pickFile, errorMessage, setErrorMessage } = useFilePicker(
+    MAX_BACKUP_MEGABYTES,
+    readBackup
+  );
+
+  async function readBackup({ bytes }: { bytes: Uint8Array }) {
+    setProgress(0);
     try {
-      const file = await files.pickFile();
-      if (!file) return;
-      if (file.byteCount > MAX_BACKUP_BYTES) throw new BackupError('tooLarge');
-      setProgress(0);
-      setBackup(await parseBackup(await file.readBytes(), setProgress));
+      setBackup(await parseBackup(bytes, setProgress));
     } catch (error) {
-      setErrorMessage(
-        error instanceof BackupError
-          ? t(`backup.errors.${error.code}`, { location: error.location })
-          : t('backup.readFailed')
-      );
+      if (!(error instanceof BackupError)) throw error;
+      setErrorMessage(t(`backup.errors.${error.code}`, { location: error.location }));
     } finally {
       setProgress(null);
     }
-  });
+  }
 
   return (
     <>
@@ -46,7 +38,7 @@ export function RestoreRow() {
         icon={ArchiveRestore}
         label={t('backup.restore')}
         description={t('backup.restoreHint')}
-        onPress={pickBackup}
+        onPress={pickFile}
       />
       {progress !== null && (
         <TaskProgress label={t('backup.reading')} fraction={progress} />

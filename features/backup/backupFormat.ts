@@ -19,9 +19,7 @@ import { MAX_BUDGET_KRW, MAX_USD_KRW_RATE, MIN_USD_KRW_RATE } from '@/lib/money'
 const FORMAT_NAME = 'jeonnal-backup';
 const FORMAT_VERSION = 1;
 
-export const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
-
-type BackupErrorCode = 'tooLarge' | 'truncated' | 'foreign' | 'newer' | 'invalid';
+type BackupErrorCode = 'truncated' | 'foreign' | 'newer' | 'invalid';
 
 export class BackupError extends Error {
   override name = 'BackupError';

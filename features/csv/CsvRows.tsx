@@ -1,39 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 import { FieldError } from '@/components/form/FieldError';
 import { LinkRow } from '@/components/list/LinkRow';
 import { serializeCsv } from '@/features/csv/csvExport';
-import { MAX_CSV_BYTES } from '@/features/csv/csvTable';
 import { usePickedCsv } from '@/features/csv/pickedCsvStore';
+import { useFilePicker } from '@/hooks/useFilePicker';
 import { useShareFile } from '@/hooks/useShareFile';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useServices } from '@/services/servicesContext';
 import { useHouseholdStore } from '@/store/householdContext';
+
+const MAX_CSV_MEGABYTES = 10;
 
 export function ImportCsvRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { files } = useServices();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  const pickCsv = useSingleFlight(async () => {
-    setErrorMessage(null);
-    try {
-      const file = await files.pickFile();
-      if (!file) return;
-      if (file.byteCount > MAX_CSV_BYTES) {
-        setErrorMessage(t('csv.fileErrors.tooLarge'));
-        return;
-      }
-      usePickedCsv.setState({ name: file.name, bytes: await file.readBytes() });
-      navigation.navigate('ImportPreview');
-    } catch {
-      setErrorMessage(t('backup.readFailed'));
-    }
+  const { pickFile, errorMessage } = useFilePicker(MAX_CSV_MEGABYTES, (file) => {
+    usePickedCsv.setState(file);
+    navigation.navigate('ImportPreview');
   });
 
   return (
@@ -42,7 +29,7 @@ export function ImportCsvRow() {
         icon={FileSpreadsheet}
         label={t('csv.import')}
         description={t('csv.importHint')}
-        onPress={pickCsv}
+        onPress={pickFile}
       />
       <FieldError message={errorMessage} />
     </>

@@ -2,7 +2,6 @@ import { TextDecoder } from '@exodus/bytes/encoding.js';
 import Papa from 'papaparse';
 import { detectColumnMapping } from '@/features/csv/columns';
 
-export const MAX_CSV_BYTES = 10 * 1024 * 1024;
 const MAX_ROW_COUNT = 20_000;
 /** The number of non-empty rows that are searched for the header. */
 const HEADER_SEARCH_ROW_COUNT = 30;

@@ -93,8 +93,8 @@ test.each([
   '15-Mar-27',
   '46461',
   '매년 3월 15일',
-])('a yearly bill on %s is next due on 2027-03-15', async (결제일) => {
-  const { expense } = await importRow({ 결제일, 결제주기: '매년' });
+])('a yearly bill on %s is next due on 2027-03-15', async (dayCell) => {
+  const { expense } = await importRow({ 결제일: dayCell, 결제주기: '매년' });
   expect(findNextPayment(expense, '2027-01-07', RATE).date).toBe('2027-03-15');
 });
 
@@ -136,8 +136,22 @@ test('a billing day that says 매년 is yearly without a cycle column', async ()
   expect((await importRow({ 결제일: '매년 3월 12일' })).expense.intervalMonths).toBe(12);
 });
 
-test('an unquoted thousands separator is not read as a smaller amount', async () => {
-  const { outcomes } = await importCsv('Name,Day,Amount\nNetflix,8,13,500');
+test.each(['25.', '25th', '매달 25일', '２５'])(
+  'the billing day %s is 25',
+  async (dayCell) => {
+    expect((await importRow({ 결제일: dayCell })).expense.billingDay).toBe(25);
+  }
+);
+
+test('a line break in a name becomes a space', async () => {
+  expect((await importRow({ 항목: '피아노\n학원' })).expense.name).toBe('피아노 학원');
+});
+
+test.each([
+  'Name,Day,Amount\nNetflix,8,13,500',
+  'Name,Day,Amount,Memo\nNetflix,8,13,500,',
+])('the unquoted separator in %j is not read as a smaller amount', async (text) => {
+  const { outcomes } = await importCsv(text);
   expect(outcomes).toMatchObject([{ messageKey: 'csv.rowErrors.extraCells' }]);
 });
 

@@ -24,6 +24,12 @@ const DATE_FIELDS: CsvField[] = [
 ];
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
+function cleanCell(field: CsvField, cell: string): string {
+  if (field === 'memo') return cell;
+  const singleLine = cell.replace(/[\n\t]+/g, ' ');
+  return field !== 'name' && isPlaceholderCell(singleLine) ? '' : singleLine;
+}
+
 function parseHistoryCell(cell: string) {
   try {
     return cell === '' ? {} : expenseHistorySchema.parse(JSON.parse(cell));
@@ -45,10 +51,8 @@ export function createRowParser(
   mapping: ColumnMapping
 ) {
   const columns = CSV_FIELDS.map((field) => ({ field, index: mapping.indexOf(field) }));
-  const amountDefaults = detectAmountDefaults(
-    headers[mapping.indexOf('amount')] ?? '',
-    preamble
-  );
+  const amountIndex = mapping.indexOf('amount');
+  const amountDefaults = detectAmountDefaults(headers[amountIndex] ?? '', preamble);
   const dateColumns = columns.filter(
     ({ field, index }) => index >= 0 && DATE_FIELDS.includes(field)
   );
@@ -59,21 +63,23 @@ export function createRowParser(
   function getFieldCells(row: CsvRow): FieldCells {
     const entries = columns.map(({ field, index }) => {
       const cell = normalizeText(unescapeFormula(row.cells[index] ?? ''));
-      const isFreeText = field === 'name' || field === 'memo';
-      return [field, !isFreeText && isPlaceholderCell(cell) ? '' : cell];
+      return [field, cleanCell(field, cell)];
     });
     return Object.fromEntries(entries);
+  }
+
+  // An unquoted `13,500` shifts the later cells and would be read as 13.
+  function hasShiftedCells({ cells }: CsvRow): boolean {
+    const extraCells = cells.slice(headers.length);
+    const isAmountSplit = /^\d{2,3}원?$/.test(cells[amountIndex + 1] ?? '');
+    return extraCells.some((cell) => isAmountSplit || cell.trim() !== '');
   }
 
   function assertExpenseRow(row: CsvRow, cells: FieldCells): void {
     const isTotal =
       cells.name === '' ? row.cells.some(isTotalCell) : isTotalCell(cells.name);
-    if (isTotal && cells.billingDay === '' && cells.date === '')
-      throw new RowError('csv.rowErrors.totalRow');
-    // An unquoted `13,500` shifts the later cells and would be read as 13.
-    if (row.cells.slice(headers.length).some((cell) => cell.trim() !== '')) {
-      throw new RowError('csv.rowErrors.extraCells');
-    }
+    if (isTotal) throw new RowError('csv.rowErrors.totalRow');
+    if (hasShiftedCells(row)) throw new RowError('csv.rowErrors.extraCells');
     if (row.cells.some((cell) => cell.includes(REPLACEMENT_CHARACTER)))
       throw new RowError('csv.rowErrors.garbled');
     if (isNegativeCell(cells.active)) throw new RowError('csv.rowErrors.inactive');

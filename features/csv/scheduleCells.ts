@@ -24,7 +24,7 @@ export type FieldCells = Record<CsvField, string>;
 
 const LAST_DAY_PATTERN = /^(매월|매달)?(말일?|월말|마지막날|last|lastday|endofmonth)$/;
 const DAY_PATTERN =
-  /^(?:매월|매달|every|day)?\s*(\d{1,2})(?:\.0+)?\s*(?:일|st|nd|rd|th)?$/i;
+  /^(?:매월|매달|every|day)?\s*(\d{1,2})(?:\.0*)?\s*(?:일|st|nd|rd|th)?$/i;
 /** Completes a date without a year. A leap year, so that February 29 is valid. */
 const PLACEHOLDER_YEAR = 2000;
 

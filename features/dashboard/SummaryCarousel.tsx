@@ -17,6 +17,7 @@ import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useYearSummary } from '@/hooks/useYearSummary';
 import { getMonth } from '@/lib/dates';
+import { formatKrw } from '@/lib/money';
 import type { Payment } from '@/lib/payments';
 import { GUTTER, MIN_TOUCH_SIZE } from '@/theme/metrics';
 
@@ -33,8 +34,10 @@ function configurePanGesture(gesture: CarouselPanGesture) {
 }
 
 function ForecastChart() {
+  const { t } = useTranslation();
   const summary = useYearSummary(getMonth(useToday()));
-  return <YearChart summary={summary} maxBarHeight={48} />;
+  const caption = t('common.monthlyAverage', { amount: formatKrw(summary.averageKrw) });
+  return <YearChart summary={summary} caption={caption} maxBarHeight={48} />;
 }
 
 function ForecastCard({ showsChart }: { showsChart: boolean }) {

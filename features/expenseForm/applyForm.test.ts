@@ -91,6 +91,7 @@ test('a switch to a yearly plan starts its cycle in the chosen month', () => {
 test.each([
   [{ amountText: '1' }, '2027-04', 'price'],
   [{ intervalMonths: 12 }, '2027-04', 'interval'],
+  [{ kind: 'one_time' }, '2027-04', 'kind'],
   [{ amountText: '50만' }, '2027-04', null],
   [{ amountText: '1' }, '2027-01', null],
 ])('the edit %j in %s asks about %s', (changes, currentMonth, expected) => {

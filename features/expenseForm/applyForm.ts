@@ -34,14 +34,16 @@ export function hasEarlierPayments(expense: Expense, currentMonth: IsoMonth): bo
   );
 }
 
+export type HistoryChange = 'price' | 'interval' | 'kind';
+
 /** Returns what changed, if saving the valid `values` could alter earlier months. */
 export function findHistoryChange(
   expense: Expense,
   values: FormValues,
   currentMonth: IsoMonth
-): 'price' | 'interval' | null {
-  if (!hasTerms(expense) || values.kind !== 'recurring') return null;
-  if (!hasEarlierPayments(expense, currentMonth)) return null;
+): HistoryChange | null {
+  if (!hasTerms(expense) || !hasEarlierPayments(expense, currentMonth)) return null;
+  if (values.kind === 'one_time') return 'kind';
   const changes = getDatedChanges(expense, values);
   if (changes.intervalMonths !== undefined) return 'interval';
   return changes.amount === undefined ? null : 'price';

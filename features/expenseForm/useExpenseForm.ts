@@ -6,6 +6,7 @@ import {
   ALL_MONTHS,
   applyFormValues,
   findHistoryChange,
+  type HistoryChange,
   hasEarlierPayments,
 } from '@/features/expenseForm/applyForm';
 import {
@@ -23,7 +24,7 @@ import { getFirstDate, getMonth } from '@/lib/dates';
 import type { Expense, IsoMonth } from '@/lib/model';
 
 /** What the user must still choose before a valid form is saved. */
-type Prompt = 'firstMonth' | 'price' | 'interval';
+type Prompt = 'firstMonth' | HistoryChange;
 
 /** `expense` need not be stored yet. Saving twice writes the same id, never a duplicate. */
 export function useExpenseForm(expense: Expense) {

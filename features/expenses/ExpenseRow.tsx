@@ -75,6 +75,13 @@ export const ExpenseRow = memo(function ExpenseRow({ entry, onDelete }: ExpenseR
     },
   ];
 
+  // A tap on a swiped row only closes it.
+  function handlePress(isSwiped: boolean) {
+    if (isSwiped) return;
+    if (price) openDetail();
+    else openEditor();
+  }
+
   const details = (
     <>
       <ColorDot color={category.color} />
@@ -87,26 +94,28 @@ export const ExpenseRow = memo(function ExpenseRow({ entry, onDelete }: ExpenseR
 
   return (
     <SwipeableRow itemId={expense.id} actions={actions}>
-      <View style={styles.row}>
-        <Touchable
-          label={label}
-          onPress={price ? openDetail : openEditor}
-          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-          }
-          style={styles.summary}
-        >
-          <ExpenseSummary expense={expense} details={details} isDimmed={isDimmed}>
-            {price ? (
-              <MoneyText money={price} isDimmed={isDimmed} />
-            ) : (
-              <StatusBadge status={status} />
-            )}
-          </ExpenseSummary>
-        </Touchable>
-        <ReminderBell expense={expense} />
-      </View>
+      {(isSwiped) => (
+        <View style={styles.row}>
+          <Touchable
+            label={label}
+            onPress={() => handlePress(isSwiped)}
+            accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+            }
+            style={styles.summary}
+          >
+            <ExpenseSummary expense={expense} details={details} isDimmed={isDimmed}>
+              {price ? (
+                <MoneyText money={price} isDimmed={isDimmed} />
+              ) : (
+                <StatusBadge status={status} />
+              )}
+            </ExpenseSummary>
+          </Touchable>
+          <ReminderBell expense={expense} />
+        </View>
+      )}
     </SwipeableRow>
   );
 });

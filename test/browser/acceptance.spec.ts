@@ -101,7 +101,7 @@ test('9. Two items on different payment methods', async ({ app }) => {
   await expectMonthTotal(app, '₩563,500');
   await app.openTab('Analysis');
   const bars = app.getControl('group', 'By payment method').getByRole('button');
-  await expect(bars).toHaveText(['₩550,000Card A', '₩13,500Card B']);
+  await expect(bars).toHaveText(['Card A₩550,000', 'Card B₩13,500']);
 });
 
 test('10. Type part of a name into search', async ({ app }) => {

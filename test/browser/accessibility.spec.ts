@@ -81,3 +81,13 @@ for (const { width, height, language, hasDoubleText } of LAYOUTS) {
     });
   });
 }
+
+test('the layout check reports an amount that does not fit', async ({ app, page }) => {
+  await app.launch();
+  await app
+    .getMonthTotal()
+    .evaluate(({ style }) =>
+      Object.assign(style, { fontSize: '400px', whiteSpace: 'nowrap' })
+    );
+  expect(await page.evaluate(findLayoutDefects)).toContain('Overflows: ₩0');
+});

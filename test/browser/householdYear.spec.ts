@@ -9,7 +9,9 @@ async function expectMonthTotals(app: AppDriver, expectedTotals: number[]) {
   await app.pressButton('Next month');
   for (const [index, month] of ['Jan', 'Feb', 'Mar', 'Apr', 'May'].entries()) {
     await expect(
-      app.getButton(`${month} 2027 · ₩${expectedTotals[index].toLocaleString('en')}`)
+      app.getButton(
+        `${month[0]}, ${month} 2027 · ₩${expectedTotals[index].toLocaleString('en')}`
+      )
     ).toBeVisible();
   }
 }

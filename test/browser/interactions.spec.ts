@@ -63,6 +63,23 @@ test.describe('the form', () => {
     await expect(app.getText('≈₩13,487')).toBeVisible();
   });
 
+  test('a decimal comma pasted over a grouped amount is read as cents', async ({
+    app,
+  }) => {
+    await app.selectOption('USD');
+    await app.fillField('Amount', '9990');
+    await app.getControl('textbox', 'Amount').press('ControlOrMeta+A');
+    await app.page.keyboard.insertText('9,99');
+    await expect(app.getText('≈₩13,487')).toBeVisible();
+  });
+
+  test('a sheet grows to show an error below its input', async ({ app }) => {
+    await app.pressButton('Payment method');
+    await app.pressButton('New method');
+    await app.pressButton('Add');
+    await expect(app.getText('Enter a name.')).toBeInViewport({ ratio: 1 });
+  });
+
   test('typed digits get live separators', async ({ app }) => {
     const field = app.getControl('textbox', 'Amount');
     await field.pressSequentially('1350000');

@@ -15,7 +15,10 @@ jest.mock(
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable')
 );
-jest.mock('@gorhom/bottom-sheet', () => require('@/test/fakes/bottomSheet'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('@shopify/react-native-skia', () => ({
   Canvas: 'SkiaCanvas',
   Group: 'SkiaGroup',
