@@ -1,5 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  memo,
+  type ReactNode,
+  type RefObject,
+  use,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -41,6 +50,38 @@ function SwipeActionButton({ label, icon, tone, onPress }: SwipeAction) {
   );
 }
 
+// The row's content reaches Swipeable through a context instead of props, so that
+// recycling the row for another item does not rebuild its gestures and animated views.
+const SlotContext = createContext<Partial<Record<'content' | 'actions', ReactNode>>>({});
+
+function Slot({ name }: { name: 'content' | 'actions' }) {
+  return use(SlotContext)[name];
+}
+
+interface SwipeFrameProps {
+  swipeableRef: RefObject<SwipeableMethods | null>;
+  onSwipedChange: (isSwiped: boolean) => void;
+}
+
+const SwipeFrame = memo(function SwipeFrame({
+  swipeableRef,
+  onSwipedChange,
+}: SwipeFrameProps) {
+  const colors = useColors();
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={() => <Slot name="actions" />}
+      onSwipeableOpenStartDrag={() => onSwipedChange(true)}
+      onSwipeableClose={() => onSwipedChange(false)}
+      childrenContainerStyle={{ backgroundColor: colors.surface }}
+    >
+      <Slot name="content" />
+    </Swipeable>
+  );
+});
+
 interface SwipeableRowProps {
   itemId: string;
   actions: SwipeAction[];
@@ -48,49 +89,39 @@ interface SwipeableRowProps {
 }
 
 export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps) {
-  const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [openItemId, setOpenItemId] = useState<string | null>(null);
-
-  // Stable callbacks, because Swipeable rebuilds its gestures when they change.
-  const handleOpen = useCallback(() => setOpenItemId(itemId), [itemId]);
-  const handleClose = useCallback(() => setOpenItemId(null), []);
+  const previousItemIdRef = useRef(itemId);
+  const [isSwiped, setIsSwiped] = useState(false);
 
   useEffect(() => {
-    const isRecycledWhileOpen = openItemId !== null && openItemId !== itemId;
-    if (!isRecycledWhileOpen) return;
-    swipeableRef.current?.reset();
-    setOpenItemId(null);
-  }, [itemId, openItemId]);
+    const isRecycled = previousItemIdRef.current !== itemId;
+    previousItemIdRef.current = itemId;
+    if (isRecycled && isSwiped) swipeableRef.current?.close();
+  }, [itemId, isSwiped]);
+
+  function runAction(action: SwipeAction) {
+    swipeableRef.current?.close();
+    action.onPress();
+  }
 
   // The buttons mount on the first drag, which keeps closed rows cheap to render.
-  const renderActions = () => (
+  const actionButtons = (
     <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
-      {openItemId === itemId &&
+      {isSwiped &&
         actions.map((action) => (
           <SwipeActionButton
             key={action.label}
             {...action}
-            onPress={() => {
-              swipeableRef.current?.close();
-              action.onPress();
-            }}
+            onPress={() => runAction(action)}
           />
         ))}
     </View>
   );
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={handleOpen}
-      onSwipeableClose={handleClose}
-      childrenContainerStyle={{ backgroundColor: colors.surface }}
-    >
-      {children(openItemId !== null)}
-    </Swipeable>
+    <SlotContext value={{ content: children(isSwiped), actions: actionButtons }}>
+      <SwipeFrame swipeableRef={swipeableRef} onSwipedChange={setIsSwiped} />
+    </SlotContext>
   );
 }
 

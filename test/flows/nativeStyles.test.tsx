@@ -39,9 +39,13 @@ test('the tabs have valid native styles', async () => {
   expect(listInvalidStyles()).toEqual([]);
 });
 
-test('Detail, the form, a sheet and a toast have valid native styles', async () => {
-  for (const label of ['Netflix', 'Edit', 'Save', 'Edit', 'Start date'])
-    await pressButton(label);
-  expect(screen.getByText('Netflix saved', { includeHiddenElements: true })).toBeTruthy();
+test('Detail, the form and a sheet have valid native styles', async () => {
+  for (const label of ['Netflix', 'Edit', 'Start date']) await pressButton(label);
+  expect(listInvalidStyles()).toEqual([]);
+});
+
+test('a toast has valid native styles', async () => {
+  for (const label of ['Netflix', 'Edit', 'Save']) await pressButton(label);
+  expect(screen.getByText('Netflix saved')).toBeOnTheScreen();
   expect(listInvalidStyles()).toEqual([]);
 });
