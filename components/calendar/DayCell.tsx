@@ -1,8 +1,16 @@
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 import { Touchable } from '@/components/button/Touchable';
+import { DayDots, type DayMarks } from '@/components/calendar/DayDots';
 import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/hooks/useTranslation';
+import { getDayOfMonth } from '@/lib/dates';
+import type { IsoDate } from '@/lib/model';
+import { joinLabels } from '@/lib/text';
 import { GRID_MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme/metrics';
 
 /** A seventh, rounded down so that floating-point error cannot wrap Saturday. */
@@ -10,29 +18,35 @@ export const DAY_WIDTH_PERCENT = 14.28;
 const CIRCLE_SIZE = 34;
 
 interface DayCellProps {
-  day: number;
-  label: string;
-  isToday: boolean;
+  date: IsoDate;
   isSelected: boolean;
   disabled: boolean;
-  onPress: () => void;
-  children?: ReactNode;
+  marks?: DayMarks;
+  onSelect: (date: IsoDate) => void;
 }
 
-export function DayCell({
-  day,
-  isToday,
-  isSelected,
-  children,
-  ...touchableProps
-}: DayCellProps) {
+function DayCellView({ date, isSelected, disabled, marks, onSelect }: DayCellProps) {
+  const { t } = useTranslation();
   const colors = useColors();
+  const { formatDate } = useDateFormat();
+  const isToday = useToday() === date;
+  const day = getDayOfMonth(date);
+  const count = marks?.paymentCount ?? 0;
   const unselectedColor = isToday ? 'accentText' : 'text';
+  const label = joinLabels(
+    String(day),
+    formatDate(date, 'weekdayMonthDay'),
+    isToday && t('common.today'),
+    count > 0 && t('common.paymentCount', { count })
+  );
+
   return (
     <Touchable
-      {...touchableProps}
       role="radio"
       aria-checked={isSelected}
+      label={label}
+      disabled={disabled}
+      onPress={() => onSelect(date)}
       style={styles.cell}
     >
       <View
@@ -50,10 +64,24 @@ export function DayCell({
           {day}
         </Text>
       </View>
-      {children}
+      {marks && <DayDots {...marks} />}
     </Touchable>
   );
 }
+
+/** Compares `marks` by value, because it is recomputed on every render of the grid. */
+function arePropsEqual(
+  { marks: previousMarks, ...previous }: DayCellProps,
+  { marks, ...current }: DayCellProps
+): boolean {
+  return (
+    shallow(previous, current) &&
+    previousMarks?.paymentCount === marks?.paymentCount &&
+    shallow(previousMarks?.dotColors, marks?.dotColors)
+  );
+}
+
+export const DayCell = memo(DayCellView, arePropsEqual);
 
 const styles = StyleSheet.create({
   cell: {

@@ -1,11 +1,9 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
-import type { ReactNode } from 'react';
 import { DAY_WIDTH_PERCENT, DayCell } from '@/components/calendar/DayCell';
+import type { DayMarks } from '@/components/calendar/DayDots';
 import { Text } from '@/components/Text';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { useToday } from '@/hooks/useToday';
-import { useTranslation } from '@/hooks/useTranslation';
 import {
   getDayOfMonth,
   getFirstDate,
@@ -15,7 +13,6 @@ import {
   WEEKDAYS,
 } from '@/lib/dates';
 import type { IsoDate, IsoMonth } from '@/lib/model';
-import { joinLabels } from '@/lib/text';
 import { GRID_MAX_FONT_SCALE } from '@/theme/metrics';
 
 interface MonthGridProps {
@@ -23,38 +20,23 @@ interface MonthGridProps {
   selectedDate: IsoDate | null;
   minDate?: IsoDate;
   onSelect: (date: IsoDate) => void;
-  /** Renders content below the day's number. */
-  renderDayDetail?: (date: IsoDate) => ReactNode;
-  /** Describes that content for screen readers. */
-  describeDayDetail?: (date: IsoDate) => string | undefined;
+  getMarks?: (date: IsoDate) => DayMarks;
 }
 
 export function MonthGrid({ month, minDate = MIN_DATE, ...props }: MonthGridProps) {
-  const { t } = useTranslation();
-  const today = useToday();
   const { formatDate, formatNarrowWeekday } = useDateFormat();
 
   // Keyed by day, so that a month change moves the cells instead of mounting new ones.
   function renderDay(date: IsoDate) {
-    const day = getDayOfMonth(date);
-    const label = joinLabels(
-      String(day),
-      formatDate(date, 'weekdayMonthDay'),
-      date === today && t('common.today'),
-      props.describeDayDetail?.(date)
-    );
     return (
       <DayCell
-        key={day}
-        day={day}
-        label={label}
-        isToday={date === today}
+        key={getDayOfMonth(date)}
+        date={date}
         isSelected={date === props.selectedDate}
         disabled={date < minDate}
-        onPress={() => props.onSelect(date)}
-      >
-        {props.renderDayDetail?.(date)}
-      </DayCell>
+        marks={props.getMarks?.(date)}
+        onSelect={props.onSelect}
+      />
     );
   }
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Badge, type BadgeProps } from '@/components/Badge';
 import { Touchable } from '@/components/button/Touchable';
 import { ExpenseSummary } from '@/components/expense/ExpenseSummary';
@@ -9,14 +10,18 @@ import type { Payment } from '@/lib/payments';
 import { joinLabels } from '@/lib/text';
 import { useSetting } from '@/store/householdContext';
 
-interface PaymentRowProps {
-  payment: Payment;
+// The payment is spread into the props, so that a recomputed equal one skips the render.
+interface PaymentRowProps extends Payment {
   caption: string;
   badge?: BadgeProps;
 }
 
 /** A row that opens the Detail screen of the payment's expense. */
-export function PaymentRow({ payment, caption, badge }: PaymentRowProps) {
+export const PaymentRow = memo(function PaymentRow({
+  caption,
+  badge,
+  ...payment
+}: PaymentRowProps) {
   const navigation = useNavigation();
   const usdKrwRate = useSetting('usdKrwRate');
   const { expense } = payment;
@@ -43,4 +48,4 @@ export function PaymentRow({ payment, caption, badge }: PaymentRowProps) {
       </ExpenseSummary>
     </Touchable>
   );
-}
+});

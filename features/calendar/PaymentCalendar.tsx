@@ -1,7 +1,8 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { PillButton } from '@/components/button/PillButton';
+import { type DayMarks, MAX_DOT_COUNT } from '@/components/calendar/DayDots';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { PaymentRow } from '@/components/expense/PaymentRow';
 import { EmptyCard } from '@/components/feedback/EmptyCard';
@@ -11,7 +12,6 @@ import { CardList } from '@/components/list/CardList';
 import { Text } from '@/components/Text';
 import { CategoryLegend } from '@/features/calendar/CategoryLegend';
 import { groupPaymentsByDate } from '@/features/calendar/calendarDays';
-import { DayDots } from '@/features/calendar/DayDots';
 import { useCalendarSelection } from '@/features/calendar/useCalendarSelection';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useCategoryColors, useGroups } from '@/hooks/useGroups';
@@ -27,6 +27,8 @@ import { CARD_GAP, MIN_TOUCH_SIZE } from '@/theme/metrics';
 
 /** Small, because every tap on a day replaces all rendered rows. */
 const DRAW_DISTANCE = 30;
+/** The rows that fit below the grid on a phone. */
+const VISIBLE_ROW_COUNT = 4;
 
 function DayHeader({ date, payments }: { date: IsoDate; payments: Payment[] }) {
   const { t } = useTranslation();
@@ -67,13 +69,15 @@ export function PaymentCalendar() {
   );
   const dayPayments = [...(paymentsByDate.get(selectedDate) ?? [])].sort(comparePayments);
 
-  function renderDots(date: IsoDate) {
-    return <DayDots payments={paymentsByDate.get(date)} getColor={getCategoryColor} />;
-  }
+  // After a change of day, the rows below the fold follow in a second render.
+  const isDateSettled = useDeferredValue(selectedDate) === selectedDate;
 
-  function describeDots(date: IsoDate) {
-    const count = paymentsByDate.get(date)?.length;
-    return count === undefined ? undefined : t('common.paymentCount', { count });
+  function getMarks(date: IsoDate): DayMarks {
+    const payments = paymentsByDate.get(date) ?? [];
+    const dotColors = payments
+      .slice(0, MAX_DOT_COUNT)
+      .map(({ expense }) => getCategoryColor(expense.categoryId));
+    return { paymentCount: payments.length, dotColors };
   }
 
   function getCaption({ categoryId, paymentMethodId }: Expense): string {
@@ -85,11 +89,11 @@ export function PaymentCalendar() {
 
   return (
     <CardList
-      data={dayPayments}
+      data={isDateSettled ? dayPayments : dayPayments.slice(0, VISIBLE_ROW_COUNT)}
       drawDistance={DRAW_DISTANCE}
       keyExtractor={({ expense }) => expense.id}
       renderRow={(payment) => (
-        <PaymentRow payment={payment} caption={getCaption(payment.expense)} />
+        <PaymentRow {...payment} caption={getCaption(payment.expense)} />
       )}
       ListHeaderComponent={
         <View gap={CARD_GAP} paddingBottom={6}>
@@ -98,8 +102,7 @@ export function PaymentCalendar() {
               month={month}
               selectedDate={selectedDate}
               onSelect={setCalendarDate}
-              renderDayDetail={renderDots}
-              describeDayDetail={describeDots}
+              getMarks={getMarks}
             />
           </Card>
           <CategoryLegend payments={monthPayments} />

@@ -34,7 +34,7 @@ export function UpcomingPayments() {
           {payments.map((payment) => (
             <PaymentRow
               key={`${payment.expense.id}:${payment.date}`}
-              payment={payment}
+              {...payment}
               caption={formatNearDate(payment.date, 'weekdayMonthDay')}
               badge={getCountdownBadge(payment.date)}
             />

@@ -1,32 +1,28 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { ColorDot } from '@/components/ColorDot';
 import { useColors } from '@/hooks/useColors';
-import type { Payment } from '@/lib/payments';
 import { FONT_FAMILIES } from '@/theme/fonts';
 
-const MAX_DOT_COUNT = 3;
+export const MAX_DOT_COUNT = 3;
 const DOT_SIZE = 6;
 
-interface DayDotsProps {
-  payments?: readonly Payment[];
-  getColor: (categoryId: string) => string;
+export interface DayMarks {
+  paymentCount: number;
+  /** At most `MAX_DOT_COUNT`. */
+  dotColors: string[];
 }
 
-export function DayDots({ payments = [], getColor }: DayDotsProps) {
+// Keyed by index, so that a month change recolours the dots in place.
+function renderDot(color: string, index: number) {
+  return <View key={index} style={[styles.dot, { backgroundColor: color }]} />;
+}
+
+export function DayDots({ paymentCount, dotColors }: DayMarks) {
   const colors = useColors();
-  const hiddenCount = payments.length - MAX_DOT_COUNT;
-
-  // Keyed by position, so that a month change recolours the dots in place.
-  function renderDot({ expense }: Payment, position: number) {
-    return (
-      <ColorDot key={position} color={getColor(expense.categoryId)} size={DOT_SIZE} />
-    );
-  }
-
+  const hiddenCount = paymentCount - dotColors.length;
   return (
     <View style={styles.container}>
       <View testID="day-dots" style={styles.dots}>
-        {payments.slice(0, MAX_DOT_COUNT).map(renderDot)}
+        {dotColors.map(renderDot)}
       </View>
       {hiddenCount > 0 && (
         <Text allowFontScaling={false} style={[styles.count, { color: colors.muted }]}>
@@ -40,5 +36,6 @@ export function DayDots({ payments = [], getColor }: DayDotsProps) {
 const styles = StyleSheet.create({
   container: { alignItems: 'center', minHeight: 13, paddingTop: 3 },
   dots: { flexDirection: 'row', gap: 3, height: DOT_SIZE },
+  dot: { width: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
   count: { fontFamily: FONT_FAMILIES.semibold, fontSize: 10, lineHeight: 12 },
 });
