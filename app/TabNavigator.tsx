@@ -2,13 +2,13 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { DeferredTabUpdates } from '@/app/DeferredTabUpdates';
 import { AnalysisScreen } from '@/app/screens/AnalysisScreen';
 import { CalendarScreen } from '@/app/screens/CalendarScreen';
 import { DashboardScreen } from '@/app/screens/DashboardScreen';
 import { ExpensesScreen } from '@/app/screens/ExpensesScreen';
 import { SettingsScreen } from '@/app/screens/SettingsScreen';
 import { TabBar } from '@/app/TabBar';
-import { TabUpdateGate } from '@/app/TabUpdateGate';
 import type { TabParamList } from '@/navigation/routes';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -22,7 +22,7 @@ export function TabNavigator() {
     <Tabs.Navigator
       tabBar={renderTabBar}
       screenLayout={({ route, children }) => (
-        <TabUpdateGate routeKey={route.key}>{children}</TabUpdateGate>
+        <DeferredTabUpdates routeKey={route.key}>{children}</DeferredTabUpdates>
       )}
       screenOptions={{ headerShown: false }}
     >

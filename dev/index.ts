@@ -4,10 +4,10 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import type { ComponentType } from 'react';
+import { PreviewLayout } from '@/dev/PreviewLayout';
 import { SecondTabNotice } from '@/dev/SecondTabNotice';
-import { Workbench } from '@/dev/Workbench';
 
-const MIN_WORKBENCH_WIDTH = 900;
+const MIN_WIDE_LAYOUT_WIDTH = 900;
 /** During a reload, the previous page holds the lock for a moment. */
 const LOCK_TIMEOUT_MS = 2000;
 
@@ -29,7 +29,7 @@ function acquireDatabaseLock(): Promise<boolean> {
 
 async function loadRootComponent(): Promise<ComponentType> {
   const isTopWindow = window.parent === window;
-  if (isTopWindow && window.innerWidth >= MIN_WORKBENCH_WIDTH) return Workbench;
+  if (isTopWindow && window.innerWidth >= MIN_WIDE_LAYOUT_WIDTH) return PreviewLayout;
   if (!(await acquireDatabaseLock())) return SecondTabNotice;
 
   // Skia must be loaded before any chart module is evaluated.

@@ -16,7 +16,7 @@
   overflow: clip !important;
 }
 
-.workbench,
+.preview-layout,
 .second-tab,
 .system-overlay {
   font:
@@ -25,7 +25,7 @@
   color: #f7f1ec;
 }
 
-.workbench,
+.preview-layout,
 .second-tab {
   display: flex;
   flex: 1;
@@ -34,12 +34,12 @@
   background: #202024;
 }
 
-.workbench {
+.preview-layout {
   --frame-height: min(844px, 100vh - 52px);
   gap: 40px;
 }
 
-.workbench iframe {
+.preview-layout iframe {
   box-sizing: content-box;
   width: 390px;
   height: var(--frame-height);

@@ -17,7 +17,7 @@ interface YearChartProps {
   maxBarHeight: number;
 }
 
-/** Twelve monthly totals. The heaviest month is highlighted until another is tapped. */
+/** Twelve monthly totals. The largest month is highlighted until another is tapped. */
 export function YearChart({ summary, caption, maxBarHeight }: YearChartProps) {
   const colors = useColors();
   const width = useCardInnerWidth();
@@ -27,8 +27,8 @@ export function YearChart({ summary, caption, maxBarHeight }: YearChartProps) {
 
   const highlighted =
     months.find(({ month }) => month === tappedMonth) ??
-    months.reduce((heaviest, entry) =>
-      entry.totalKrw > heaviest.totalKrw ? entry : heaviest
+    months.reduce((largest, entry) =>
+      entry.totalKrw > largest.totalKrw ? entry : largest
     );
   const describeMonth = (entry: MonthTotal) =>
     `${formatDate(entry.month, 'shortMonthYear')} · ${formatKrw(entry.totalKrw)}`;

@@ -69,7 +69,7 @@ export function PaymentCalendar() {
   );
   const dayPayments = [...(paymentsByDate.get(selectedDate) ?? [])].sort(comparePayments);
 
-  // After a change of day, the rows below the fold follow in a second render.
+  // After a change of day, the off-screen rows follow in a second render.
   const isDateSettled = useDeferredValue(selectedDate) === selectedDate;
 
   function getMarks(date: IsoDate): DayMarks {

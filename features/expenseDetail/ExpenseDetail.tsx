@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/list/RowGroup';
 import { Text } from '@/components/Text';
 import { DetailActions } from '@/features/expenseDetail/DetailActions';
 import { DetailFields } from '@/features/expenseDetail/DetailFields';
-import { DetailHero } from '@/features/expenseDetail/DetailHero';
+import { DetailHeader } from '@/features/expenseDetail/DetailHeader';
 import { PaymentSections } from '@/features/expenseDetail/PaymentSections';
 import { ReminderSwitchRow } from '@/features/reminders/ReminderSwitchRow';
 import { useSetReminder } from '@/features/reminders/useSetReminder';
@@ -29,7 +29,7 @@ export function ExpenseDetail({ expense }: { expense: Expense }) {
 
   return (
     <ScreenScrollView>
-      <DetailHero expense={expense} nextPayment={nextPayment} />
+      <DetailHeader expense={expense} nextPayment={nextPayment} />
       <RowGroup>
         <Row icon={CalendarClock} label={t('detail.nextPayment')}>
           {nextPayment ? (

@@ -1,6 +1,4 @@
 import type { ExpenseListEntry } from '@/features/expenses/listEntries';
-import { memoizeByReference } from '@/lib/memoizeByReference';
-import type { Expense } from '@/lib/model';
 import type { SortOrder } from '@/store/viewStore';
 
 /** Entries are ordered by `text`, then by `number`, both ascending. */
@@ -8,12 +6,6 @@ interface SortKey {
   text: string;
   number: number;
 }
-
-// Code point order is dictionary order for Hangul, and far cheaper than Intl.Collator.
-// Digits are padded so that "Phone 2" precedes "Phone 10".
-const getNameSortText = memoizeByReference(({ name }: Expense) =>
-  name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0'))
-);
 
 /** Unfinished drafts come first, then payment dates, then paused and finished expenses. */
 function getNextPaymentSortText({ date, status }: ExpenseListEntry): string {
@@ -31,7 +23,7 @@ const SORT_KEY_GETTERS: Record<SortOrder, (entry: ExpenseListEntry) => SortKey> 
     text: '',
     number: price ? priceKrw : Number.MAX_SAFE_INTEGER,
   }),
-  name: ({ expense }) => ({ text: getNameSortText(expense), number: 0 }),
+  name: ({ sortableName }) => ({ text: sortableName, number: 0 }),
   createdAt: ({ expense }) => ({ text: '', number: -Date.parse(expense.createdAt) }),
 };
 

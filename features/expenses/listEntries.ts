@@ -18,6 +18,7 @@ export interface ExpenseListEntry {
   price: Money | null;
   priceKrw: number;
   searchText: string;
+  sortableName: string;
 }
 
 interface EntryOptions {
@@ -33,6 +34,12 @@ const getSearchText = memoizeByReference(({ name, memo, presetKey }: Expense) =>
   const hasPresetName = preset && (name === preset.name || name === preset.nameKo);
   return hasPresetName ? `${ownText}\n${getPresetSearchText(preset)}` : ownText;
 });
+
+// Code point order is dictionary order for Hangul, and far cheaper than Intl.Collator.
+// Digits are padded so that "Phone 2" precedes "Phone 10".
+function toSortableName(name: string): string {
+  return name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+}
 
 export function createListEntry(
   expense: Expense,
@@ -51,6 +58,7 @@ export function createListEntry(
     price,
     priceKrw: price ? convertToKrw(price, usdKrwRate) : 0,
     searchText: getSearchText(expense),
+    sortableName: toSortableName(expense.name),
   };
 }
 

@@ -17,8 +17,8 @@ function useCoverageText(): string {
   const { t } = useTranslation();
   const { formatNearDate } = useDateFormat();
   const now = useClockStore((clock) => clock.now);
-  const finalNotice = useReminderState(({ ledger }) =>
-    ledger.find(({ kind, fireAt }) => kind === 'final' && fireAt > now)
+  const finalNotice = useReminderState(({ scheduleLog }) =>
+    scheduleLog.find(({ kind, fireAt }) => kind === 'final' && fireAt > now)
   );
   if (!finalNotice) return t('reminders.coversAll');
   const date = formatNearDate(addDays(finalNotice.paymentDate, -1), 'monthDay');

@@ -1,5 +1,5 @@
-import { type LedgerEntry, toLedgerEntry } from '@/features/reminders/ledger';
 import type { PlannedNotification } from '@/features/reminders/reminderPlan';
+import { type ScheduleLogEntry, toLogEntry } from '@/features/reminders/scheduleLog';
 import { toIsoDate } from '@/lib/dates';
 import type { Household } from '@/lib/model';
 import type {
@@ -14,7 +14,7 @@ interface ReconcileInput {
   household: Household;
   plan: readonly PlannedNotification[];
   pending: readonly PendingNotification[];
-  ledger: readonly LedgerEntry[];
+  scheduleLog: readonly ScheduleLogEntry[];
   /** Schedules unchanged notifications too. */
   reissuesAll: boolean;
 }
@@ -25,11 +25,11 @@ function isDue({ fireAt }: PendingNotification): boolean {
 
 /**
  * Makes the pending notifications match `plan`. A failed call does not stop the others;
- * the returned ledger records exactly the calls that succeeded.
+ * the returned log records exactly the calls that succeeded.
  */
 export async function reconcileNotifications(input: ReconcileInput) {
   const { scheduler, household, plan, pending, reissuesAll } = input;
-  const ledgerById = new Map(input.ledger.map((entry) => [entry.id, entry]));
+  const logEntriesById = new Map(input.scheduleLog.map((entry) => [entry.id, entry]));
   const pendingById = new Map(
     pending.map((notification) => [notification.id, notification])
   );
@@ -46,7 +46,7 @@ export async function reconcileNotifications(input: ReconcileInput) {
   function isAwaitingDelivery(notification: PendingNotification): boolean {
     const { id, expenseId, fireAt } = notification;
     if (!isDue(notification) || toIsoDate(fireAt) !== toIsoDate(Date.now())) return false;
-    return (ledgerById.get(id)?.namedExpenseIds ?? [expenseId]).every(isReminderOn);
+    return (logEntriesById.get(id)?.namedExpenseIds ?? [expenseId]).every(isReminderOn);
   }
 
   function isUpToDate(
@@ -66,7 +66,7 @@ export async function reconcileNotifications(input: ReconcileInput) {
     if (id === TEST_NOTIFICATION_ID || plannedIds.has(id)) return;
     if (isAwaitingDelivery(notification)) return;
     await scheduler.cancel(id);
-    ledgerById.delete(id);
+    logEntriesById.delete(id);
   }
 
   async function scheduleIfChanged(planned: PlannedNotification) {
@@ -79,7 +79,7 @@ export async function reconcileNotifications(input: ReconcileInput) {
       existing && !reissuesAll && isUpToDate(existing, planned)
         ? id
         : await scheduler.schedule(expenseId, fireAt, title, body, { id, paymentDate });
-    if (notificationId !== null) ledgerById.set(id, toLedgerEntry(planned));
+    if (notificationId !== null) logEntriesById.set(id, toLogEntry(planned));
   }
 
   // Cancelling first keeps the device below its limit.
@@ -89,5 +89,5 @@ export async function reconcileNotifications(input: ReconcileInput) {
   for (const planned of plan) {
     await scheduleIfChanged(planned).catch((error) => errors.push(error));
   }
-  return { ledger: [...ledgerById.values()], errors };
+  return { scheduleLog: [...logEntriesById.values()], errors };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { getAnnouncedPayments } from '@/features/reminders/ledger';
 import { planNotifications } from '@/features/reminders/reminderPlan';
+import { getAnnouncedPayments } from '@/features/reminders/scheduleLog';
 import { I18N_INSTANCES } from '@/locales/i18n';
 import { arbitraryExpense, PROPERTY_OPTIONS } from '@/test/support/arbitraries';
 import { buildExpense } from '@/test/support/builders';
@@ -125,7 +125,7 @@ test('after a successful sync, the future notifications equal the plan', () =>
     const plan = planNotifications({
       ...phone.store.getState(),
       now,
-      announced: getAnnouncedPayments(phone.sync.state.getState().ledger, now),
+      announced: getAnnouncedPayments(phone.sync.state.getState().scheduleLog, now),
       capacity: phone.scheduler.capacity,
       t: I18N_INSTANCES.en.t,
     });

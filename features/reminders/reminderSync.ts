@@ -3,16 +3,16 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ReminderRecord, Repository } from '@/database/repository';
 import {
-  getAnnouncedPayments,
-  getNotificationIds,
-  type LedgerEntry,
-  pruneLedger,
-} from '@/features/reminders/ledger';
-import {
   reconcileNotifications,
   TEST_NOTIFICATION_ID,
 } from '@/features/reminders/reconcile';
 import { planNotifications } from '@/features/reminders/reminderPlan';
+import {
+  getAnnouncedPayments,
+  getNotificationIds,
+  pruneScheduleLog,
+  type ScheduleLogEntry,
+} from '@/features/reminders/scheduleLog';
 import { logError } from '@/lib/logError';
 import { createSerialQueue } from '@/lib/serialQueue';
 import type {
@@ -27,7 +27,7 @@ export const TEST_REMINDER_DELAY_SECONDS = 5;
 interface PersistedState {
   /** Android reports the same status before the first request and after one refusal. */
   hasRequestedPermission: boolean;
-  ledger: LedgerEntry[];
+  scheduleLog: ScheduleLogEntry[];
 }
 
 export interface ReminderState extends PersistedState {
@@ -48,7 +48,7 @@ export function createReminderSync(dependencies: ReminderSyncDependencies) {
   const state = createStore<ReminderState>(() => ({
     permission: 'undetermined',
     hasRequestedPermission: false,
-    ledger: [],
+    scheduleLog: [],
     notificationIds: {},
     hasFailed: false,
   }));
@@ -69,8 +69,8 @@ export function createReminderSync(dependencies: ReminderSyncDependencies) {
   }
 
   async function saveRecordIfChanged(storedRecord: ReminderRecord) {
-    const { hasRequestedPermission, ledger, notificationIds } = state.getState();
-    const persistedState: PersistedState = { hasRequestedPermission, ledger };
+    const { hasRequestedPermission, scheduleLog, notificationIds } = state.getState();
+    const persistedState: PersistedState = { hasRequestedPermission, scheduleLog };
     const syncState = JSON.stringify(persistedState);
     const isUnchanged =
       syncState === storedRecord.syncState &&
@@ -115,25 +115,32 @@ export function createReminderSync(dependencies: ReminderSyncDependencies) {
     const household = store.getState();
     const now = Date.now();
     const pendingIds = new Set(pending.map(({ id }) => id));
-    const previousLedger = pruneLedger(state.getState().ledger, pendingIds, now);
+    const previousScheduleLog = pruneScheduleLog(
+      state.getState().scheduleLog,
+      pendingIds,
+      now
+    );
     const plan = planNotifications({
       expenses: permission === 'granted' ? household.expenses : [],
       settings: household.settings,
-      announced: getAnnouncedPayments(previousLedger, now),
+      announced: getAnnouncedPayments(previousScheduleLog, now),
       capacity: scheduler.capacity,
       now,
       t: getTranslator(),
     });
 
-    const { ledger, errors } = await reconcileNotifications({
+    const { scheduleLog, errors } = await reconcileNotifications({
       scheduler,
       household,
       plan,
       pending,
-      ledger: previousLedger,
+      scheduleLog: previousScheduleLog,
       reissuesAll,
     });
-    state.setState({ ledger, notificationIds: getNotificationIds(ledger, now) });
+    state.setState({
+      scheduleLog,
+      notificationIds: getNotificationIds(scheduleLog, now),
+    });
     await saveRecordIfChanged(storedRecord);
     if (errors.length > 0) throw errors[0];
   }

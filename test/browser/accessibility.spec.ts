@@ -4,7 +4,7 @@ import type { Language } from '@/lib/model';
 import { I18N_INSTANCES } from '@/locales/i18n';
 import { expect, START_TIME, test } from '@/test/browser/fixtures';
 import { doubleTextSize, findLayoutDefects } from '@/test/browser/layoutChecks';
-import { runScreenTour } from '@/test/browser/screenTour';
+import { visitAllScreens } from '@/test/browser/visitAllScreens';
 
 test.slow();
 
@@ -41,7 +41,7 @@ for (const [colorScheme, language] of [
 
     test('axe finds no serious violation', async ({ app, page }) => {
       await page.addInitScript(axe.source);
-      await runScreenTour({
+      await visitAllScreens({
         app,
         t: I18N_INSTANCES[language].t,
         household: createSampleHousehold(START_TIME, language),
@@ -64,7 +64,7 @@ for (const { width, height, language, hasDoubleText } of LAYOUTS) {
     test.use({ viewport: { width, height }, locale: language });
 
     test('no text is cut or overlaps', async ({ app, page }) => {
-      await runScreenTour({
+      await visitAllScreens({
         app,
         t: I18N_INSTANCES[language].t,
         household: createExtremeHousehold(language),

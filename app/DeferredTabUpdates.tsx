@@ -5,7 +5,7 @@ import { HouseholdContext, useHouseholdStore } from '@/store/householdContext';
 import { createPausableStore } from '@/store/pausableStore';
 
 /** Defers data and theme changes for a tab until it is selected. */
-export function TabUpdateGate({
+export function DeferredTabUpdates({
   routeKey,
   children,
 }: {

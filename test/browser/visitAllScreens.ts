@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Household } from '@/lib/model';
 import type { AppDriver } from '@/test/browser/appDriver';
 
-interface TourOptions {
+interface VisitOptions {
   app: AppDriver;
   t: TFunction;
   /** Its first expense must be recurring, have a history and be due first. */
@@ -11,7 +11,7 @@ interface TourOptions {
 }
 
 /** Visits every screen and sheet, and calls `inspectState` on each. */
-export async function runScreenTour({ app, t, household, inspectState }: TourOptions) {
+export async function visitAllScreens({ app, t, household, inspectState }: VisitOptions) {
   async function inspectOpenSheet(
     stateName: string,
     closeLabel: string = t('common.close')

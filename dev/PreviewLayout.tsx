@@ -4,7 +4,7 @@ import { ControlPanel, type PhoneSnapshot } from '@/dev/ControlPanel';
 const POLL_INTERVAL_MS = 300;
 
 /** The app in a phone-sized frame beside its controls. An iframe gives it its own window. */
-export function Workbench() {
+export function PreviewLayout() {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [snapshot, setSnapshot] = useState<PhoneSnapshot | null>(null);
 
@@ -20,7 +20,7 @@ export function Workbench() {
   }, []);
 
   return (
-    <div className="workbench">
+    <div className="preview-layout">
       <iframe ref={frameRef} title="Jeonnal" src={location.pathname} />
       <aside className="panel">
         <h1>Jeonnal preview</h1>

@@ -13,12 +13,12 @@ import { convertToKrw, formatKrw, formatKrwEstimate, formatMoney } from '@/lib/m
 import type { Payment } from '@/lib/payments';
 import { useSetting } from '@/store/householdContext';
 
-interface DetailHeroProps {
+interface DetailHeaderProps {
   expense: Expense;
   nextPayment: Payment | null;
 }
 
-export function DetailHero({ expense, nextPayment }: DetailHeroProps) {
+export function DetailHeader({ expense, nextPayment }: DetailHeaderProps) {
   const { t } = useTranslation();
   const today = useToday();
   const usdKrwRate = useSetting('usdKrwRate');
