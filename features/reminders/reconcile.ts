@@ -61,6 +61,19 @@ export async function reconcileNotifications(input: ReconcileInput) {
     );
   }
 
+  // True after a failed call has left another notification for one of the same payments.
+  function isCoveredByOther({
+    id,
+    paymentDate,
+    namedExpenseIds,
+  }: PlannedNotification): boolean {
+    return [...logEntriesById.values()]
+      .filter((entry) => entry.id !== id && entry.paymentDate === paymentDate)
+      .some((entry) =>
+        entry.namedExpenseIds.some((expenseId) => namedExpenseIds.includes(expenseId))
+      );
+  }
+
   async function cancelIfObsolete(notification: PendingNotification) {
     const { id } = notification;
     if (id === TEST_NOTIFICATION_ID || plannedIds.has(id)) return;
@@ -74,6 +87,7 @@ export async function reconcileNotifications(input: ReconcileInput) {
     const existing = pendingById.get(id);
     // It became due during this sync; scheduling it again would announce it twice.
     if (existing && isDue(existing)) return;
+    if (isCoveredByOther(planned)) return;
 
     const notificationId =
       existing && !reissuesAll && isUpToDate(existing, planned)
@@ -86,7 +100,10 @@ export async function reconcileNotifications(input: ReconcileInput) {
   for (const notification of pending) {
     await cancelIfObsolete(notification).catch((error) => errors.push(error));
   }
-  for (const planned of plan) {
+  // Replacements precede additions, because a payment can move from one to the other.
+  const replacements = plan.filter(({ id }) => pendingById.has(id));
+  const additions = plan.filter(({ id }) => !pendingById.has(id));
+  for (const planned of [...replacements, ...additions]) {
     await scheduleIfChanged(planned).catch((error) => errors.push(error));
   }
   return { scheduleLog: [...logEntriesById.values()], errors };

@@ -39,6 +39,14 @@ describe('after launch', () => {
     expect(listDeliveredIds()).toEqual([JANUARY_ID]);
   });
 
+  test('a standby notice that could not be cancelled is not doubled by a reminder', async () => {
+    phone.advanceTo('2027-01-07T09:00');
+    phone.scheduler.failureCount = 1;
+    await phone.sync.requestSync();
+    phone.advanceTo('2027-02-07T09:00');
+    expect(listDeliveredIds()).toEqual([JANUARY_ID, 'standby:2027-02-08']);
+  });
+
   test('switching the bell off leaves nothing pending', async () => {
     await phone.updateExpense('netflix', { reminderOn: false });
     expect(listPendingIds()).toEqual([]);
