@@ -402,6 +402,7 @@ export const en = {
     restoreTitle: 'Restore this backup?',
     restoreMessage: 'It replaces everything that is in the app now.',
     restoreConfirm: 'Replace and restore',
+    restoring: 'Restoring…',
     restored: 'Backup restored',
     madeOn: 'Made on',
     reading: 'Reading the file…',

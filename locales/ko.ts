@@ -402,6 +402,7 @@ export const ko: typeof en = {
     restoreTitle: '이 백업으로 복원할까요?',
     restoreMessage: '지금 앱에 있는 데이터는 모두 백업 내용으로 바뀌어요.',
     restoreConfirm: '덮어쓰고 복원',
+    restoring: '복원하는 중…',
     restored: '백업을 복원했어요',
     madeOn: '백업한 날',
     reading: '파일을 읽고 있어요…',

@@ -1,4 +1,5 @@
 import { View } from '@tamagui/core';
+import { useState } from 'react';
 import { Row } from '@/components/list/Row';
 import { RowValue } from '@/components/list/RowValue';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
@@ -18,6 +19,7 @@ export function RestoreSheet({
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
   const replaceHousehold = useReplaceHousehold();
+  const [isRestoring, setIsRestoring] = useState(false);
   const { exportedAt, household } = backup;
   const contents = [
     {
@@ -29,12 +31,19 @@ export function RestoreSheet({
     { label: t('groups.paymentMethods.title'), value: household.paymentMethods.length },
   ];
 
+  function restoreBackup() {
+    setIsRestoring(true);
+    return replaceHousehold(household, t('backup.restored')).finally(() =>
+      setIsRestoring(false)
+    );
+  }
+
   return (
     <ConfirmSheet
       title={t('backup.restoreTitle')}
       description={t('backup.restoreMessage')}
-      confirmLabel={t('backup.restoreConfirm')}
-      onConfirm={() => replaceHousehold(household, t('backup.restored'))}
+      confirmLabel={t(isRestoring ? 'backup.restoring' : 'backup.restoreConfirm')}
+      onConfirm={restoreBackup}
       onClose={onClose}
     >
       <View>

@@ -10,11 +10,11 @@ export function CategoryLegend({ payments }: { payments: readonly Payment[] }) {
     .listGroups('categories')
     .filter(({ id }) => usedIds.has(id));
   return (
-    <XStack flexWrap="wrap" justifyContent="center" columnGap={14} rowGap={4}>
+    <XStack flexWrap="wrap" justifyContent="center" columnGap={10} rowGap={4}>
       {categories.map(({ id, label, color }) => (
         <XStack key={id} alignItems="center" gap={5} flexShrink={1}>
           <ColorDot color={color} />
-          <Text variant="caption" flexShrink={1}>
+          <Text variant="small" flexShrink={1}>
             {label}
           </Text>
         </XStack>

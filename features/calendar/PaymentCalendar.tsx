@@ -1,5 +1,6 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useDeferredValue, useMemo } from 'react';
 import { PillButton } from '@/components/button/PillButton';
 import { type DayMarks, MAX_DOT_COUNT } from '@/components/calendar/DayDots';
@@ -43,6 +44,7 @@ function DayHeader({ date, payments }: { date: IsoDate; payments: Payment[] }) {
         {!isToday && (
           <PillButton
             tone="tinted"
+            leadingIcon={Undo2}
             label={t('calendar.backToToday')}
             onPress={() => setCalendarMonth(null)}
           />
