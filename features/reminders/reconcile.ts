@@ -87,12 +87,16 @@ export async function reconcileNotifications(input: ReconcileInput) {
     const existing = pendingById.get(id);
     // It became due during this sync; scheduling it again would announce it twice.
     if (existing && isDue(existing)) return;
+    if (existing && !reissuesAll && isUpToDate(existing, planned)) {
+      logEntriesById.set(id, toLogEntry(planned));
+      return;
+    }
     if (isCoveredByOther(planned)) return;
 
-    const notificationId =
-      existing && !reissuesAll && isUpToDate(existing, planned)
-        ? id
-        : await scheduler.schedule(expenseId, fireAt, title, body, { id, paymentDate });
+    const notificationId = await scheduler.schedule(expenseId, fireAt, title, body, {
+      id,
+      paymentDate,
+    });
     if (notificationId !== null) logEntriesById.set(id, toLogEntry(planned));
   }
 
