@@ -7,10 +7,10 @@ import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
 import { BRAND_MARK_PATH } from '@/theme/brandMark';
 
-function BrandMark() {
+function BrandMark({ size }: { size: number }) {
   const colors = useColors();
   return (
-    <Svg aria-hidden width={80} height={80} viewBox="0 0 100 100">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
       <Path d={BRAND_MARK_PATH} fill={colors.accent} />
     </Svg>
   );
@@ -21,7 +21,7 @@ interface EmptyStateProps {
   message: string;
   /** Defaults to the app's mark. */
   icon?: LucideIcon;
-  /** Keeps the buttons above an open keyboard. */
+  /** Keeps the buttons visible above an open keyboard or on a short screen. */
   isCompact?: boolean;
   /** The buttons. */
   children?: ReactNode;
@@ -56,7 +56,7 @@ export function EmptyState({
         {icon ? (
           <Icon icon={icon} color="accentText" size={illustrationSize * 0.42} />
         ) : (
-          <BrandMark />
+          <BrandMark size={illustrationSize * 0.65} />
         )}
       </View>
       <Text

@@ -48,7 +48,7 @@ export const PresetCard = memo(function PresetCard({
       <Text variant="small">{currency}</Text>
       {isAdded && (
         <View style={styles.addedMark}>
-          <Icon icon={CircleCheck} color="good" size={17} />
+          <Icon icon={CircleCheck} color="good" size={16} />
         </View>
       )}
     </Touchable>
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 3,
     borderRadius: CARD_RADIUS,
   },
-  addedMark: { position: 'absolute', top: 7, right: 7 },
+  addedMark: { position: 'absolute', top: 5, right: 4 },
 });
