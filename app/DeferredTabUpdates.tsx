@@ -1,10 +1,10 @@
 import { useNavigationState } from '@react-navigation/native';
-import { type ReactNode, useLayoutEffect, useState } from 'react';
-import { ColorSchemeContext, useAppColorScheme } from '@/hooks/useColors';
+import { type ReactNode, useDeferredValue, useLayoutEffect, useState } from 'react';
+import { TabColorSchemeContext, useAppColorScheme } from '@/hooks/useColors';
+import { createDeferrableStore } from '@/store/deferrableStore';
 import { HouseholdContext, useHouseholdStore } from '@/store/householdContext';
-import { createPausableStore } from '@/store/pausableStore';
 
-/** Defers data and theme changes for a tab until it is selected. */
+/** Lets a hidden tab apply data and theme changes after the selected tab has. */
 export function DeferredTabUpdates({
   routeKey,
   children,
@@ -16,16 +16,17 @@ export function DeferredTabUpdates({
     ({ routes, index }) => routes[index]?.key === routeKey
   );
   const sourceStore = useHouseholdStore();
-  const [{ store, setPaused }] = useState(() => createPausableStore(sourceStore));
+  const [{ store, setDeferred }] = useState(() => createDeferrableStore(sourceStore));
   const appScheme = useAppColorScheme();
+  const isSchemeSettled = useDeferredValue(appScheme) === appScheme;
   const [tabScheme, setTabScheme] = useState(appScheme);
 
-  if (isSelected && tabScheme !== appScheme) setTabScheme(appScheme);
-  useLayoutEffect(() => setPaused(!isSelected), [isSelected, setPaused]);
+  if ((isSelected || isSchemeSettled) && tabScheme !== appScheme) setTabScheme(appScheme);
+  useLayoutEffect(() => setDeferred(!isSelected), [isSelected, setDeferred]);
 
   return (
     <HouseholdContext value={store}>
-      <ColorSchemeContext value={tabScheme}>{children}</ColorSchemeContext>
+      <TabColorSchemeContext value={tabScheme}>{children}</TabColorSchemeContext>
     </HouseholdContext>
   );
 }

@@ -25,10 +25,8 @@ export function FittedText({ children, fontSize, maxWidth, testID }: FittedTextP
     <Text
       testID={testID}
       allowFontScaling={false}
-      fontFamily="heading"
-      fontSize={fittedSize}
-      lineHeight={`${Math.round(fittedSize * 1.22)}px`}
-      letterSpacing={-0.5}
+      variant="title"
+      style={{ fontSize: fittedSize, lineHeight: Math.round(fittedSize * 1.22) }}
     >
       {children}
     </Text>

@@ -1,30 +1,42 @@
-import { Text as BaseText, styled } from '@tamagui/core';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+  type TextStyle,
+} from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import type { ColorToken } from '@/theme/colors';
+import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 
-export const Text = styled(BaseText, {
-  color: 'text',
-  fontFamily: 'body',
-  fontSize: 15,
-  lineHeight: '20px',
-  textAlign: 'left',
-  lineBreakStrategyIOS: 'hangul-word',
+interface TextProps
+  extends NativeTextProps,
+    Pick<TextStyle, 'flex' | 'flexShrink' | 'textAlign'> {
+  variant?: TextVariant;
+  color?: ColorToken;
+}
 
-  variants: {
-    variant: {
-      title: {
-        fontFamily: 'heading',
-        fontSize: 28,
-        lineHeight: '34px',
-        letterSpacing: -0.5,
-      },
-      section: { fontFamily: 'heading', fontSize: 18, lineHeight: '24px' },
-      headline: { fontFamily: 'strong', fontSize: 17, lineHeight: '22px' },
-      bodyStrong: { fontFamily: 'strong' },
-      control: { fontSize: 14, lineHeight: '18px' },
-      controlStrong: { fontFamily: 'strong', fontSize: 14, lineHeight: '18px' },
-      caption: { fontSize: 13, lineHeight: '17px', color: 'muted' },
-      captionStrong: { fontFamily: 'strong', fontSize: 13, lineHeight: '17px' },
-      small: { fontSize: 12, lineHeight: '15px', color: 'muted' },
-      smallStrong: { fontFamily: 'strong', fontSize: 12, lineHeight: '15px' },
-    },
-  } as const,
-});
+function getDefaultColor(variant: TextVariant): ColorToken {
+  return variant === 'caption' || variant === 'small' ? 'muted' : 'text';
+}
+
+/** Not Tamagui's Text, which resolves its styles on every render of every list row. */
+export function Text({
+  variant = 'body',
+  color,
+  flex,
+  flexShrink,
+  textAlign,
+  style,
+  ...textProps
+}: TextProps) {
+  const textColor = useColors()[color ?? getDefaultColor(variant)];
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      style={[styles[variant], { color: textColor, flex, flexShrink, textAlign }, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create(TEXT_STYLES);

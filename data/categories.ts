@@ -9,3 +9,13 @@ export const BUILT_IN_CATEGORIES = [
 ] as const;
 
 export type BuiltInCategoryId = (typeof BUILT_IN_CATEGORIES)[number]['id'];
+
+/** The Lucide icon on the tile of an expense that has no preset, by category id. */
+export const CATEGORY_ICON_NAMES = new Map<string, string>([
+  ['subscriptions', 'repeat'],
+  ['housing', 'house'],
+  ['telecom', 'smartphone'],
+  ['insurance', 'shield-plus'],
+  [OTHER_CATEGORY_ID, 'receipt-text'],
+]);
+export const CUSTOM_CATEGORY_ICON_NAME = 'tag';

@@ -52,3 +52,7 @@ test('the bundled glyphs are the used simple-icons that have no licence of their
   ]);
   expect(tileGlyphs.brand).toEqual(Object.fromEntries(expectedEntries));
 });
+
+test('every mark has a bundled glyph', () => {
+  expect(PRESETS.filter(({ mark }) => !tileGlyphs[mark.type][mark.value])).toEqual([]);
+});

@@ -19,6 +19,8 @@ async function initializeConnection(connection: SqlConnection): Promise<SqlConne
   try {
     // secure_delete zeroes freed pages, so deleted text does not remain in the file.
     await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    // Emptying the journal is cheaper than deleting it. WAL would retain deleted text.
+    await connection.execAsync('PRAGMA journal_mode = TRUNCATE');
     // In KiB. With the default 2 MB, a large restore writes the same pages many times.
     await connection.execAsync('PRAGMA cache_size = -32768');
     await migrateDatabase(connection);

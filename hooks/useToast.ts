@@ -1,5 +1,5 @@
 import { toast } from '@tamagui/toast';
-import { useCallback } from 'react';
+import { startTransition, useCallback } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useHaptics } from '@/hooks/useHaptics';
 
@@ -27,8 +27,11 @@ export function useToast() {
       AccessibilityInfo.announceForAccessibility(message);
 
       const duration = action || type === 'error' ? EXTENDED_DURATION_MS : DURATION_MS;
-      toast.dismiss();
-      toast[type](message, { action, duration });
+      // The change that the toast reports renders first.
+      startTransition(() => {
+        toast.dismiss();
+        toast[type](message, { action, duration });
+      });
     },
     [playHaptic]
   );

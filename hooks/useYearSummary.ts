@@ -8,9 +8,9 @@ export function useYearSummary(firstMonth: IsoMonth): YearSummary {
   const expenses = useDeferredValue(useExpenses());
   const deferredMonth = useDeferredValue(firstMonth);
   const usdKrwRate = useSetting('usdKrwRate');
-  const summarizeYear = useMemo(
-    () => createYearSummarizer(expenses, usdKrwRate),
-    [expenses, usdKrwRate]
+  const summarizeYear = useMemo(() => createYearSummarizer(usdKrwRate), [usdKrwRate]);
+  return useMemo(
+    () => summarizeYear(expenses, deferredMonth),
+    [summarizeYear, expenses, deferredMonth]
   );
-  return useMemo(() => summarizeYear(deferredMonth), [summarizeYear, deferredMonth]);
 }

@@ -32,7 +32,7 @@ function upsertById<Item extends { id: string }>(
   const pendingUpdates = new Map(updates.map((item) => [item.id, item]));
   const updatedItems = items.map((item) => {
     const update = pendingUpdates.get(item.id);
-    pendingUpdates.delete(item.id);
+    if (update) pendingUpdates.delete(item.id);
     return update ?? item;
   });
   return [...updatedItems, ...pendingUpdates.values()];

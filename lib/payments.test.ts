@@ -86,7 +86,7 @@ test.each(['Asia/Seoul', 'America/Los_Angeles'])(
 );
 
 test('the household of 2027 gives its twelve totals', () => {
-  const { months } = createYearSummarizer(EXPENSES_2027, RATE)('2027-01');
+  const { months } = createYearSummarizer(RATE)(EXPENSES_2027, '2027-01');
   expect(
     Object.fromEntries(months.map(({ month, totalKrw }) => [month, totalKrw]))
   ).toEqual(EXPECTED_TOTALS_2027);

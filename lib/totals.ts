@@ -1,4 +1,5 @@
 import { listMonths } from '@/lib/dates';
+import { diffLists } from '@/lib/diffLists';
 import type { Expense, IsoMonth } from '@/lib/model';
 import { listMonthPayments, type Payment } from '@/lib/payments';
 
@@ -6,7 +7,7 @@ export function sumPayments(payments: readonly Payment[]): number {
   return payments.reduce((total, payment) => total + payment.amountKrw, 0);
 }
 
-interface GroupTotal<Key> {
+export interface GroupTotal<Key> {
   key: Key;
   totalKrw: number;
 }
@@ -37,22 +38,31 @@ export interface YearSummary {
   averageKrw: number;
 }
 
-/** Returns a function that totals twelve months. It computes each month only once. */
-export function createYearSummarizer(expenses: readonly Expense[], usdKrwRate: number) {
-  const totalsByMonth = new Map<IsoMonth, number>();
+/**
+ * Returns a function that totals twelve months. For a month that it has totalled before,
+ * it computes only the payments of the expenses that have changed since.
+ */
+export function createYearSummarizer(usdKrwRate: number) {
+  const cache = new Map<IsoMonth, { expenses: readonly Expense[]; totalKrw: number }>();
 
-  function getMonthTotal(month: IsoMonth): number {
+  function getMonthTotal(expenses: readonly Expense[], month: IsoMonth): number {
+    const previous = cache.get(month) ?? { expenses: [], totalKrw: 0 };
+    const { removed, added } = diffLists(previous.expenses, expenses);
     const totalKrw =
-      totalsByMonth.get(month) ??
-      sumPayments(listMonthPayments(expenses, month, usdKrwRate));
-    totalsByMonth.set(month, totalKrw);
+      previous.totalKrw -
+      sumPayments(listMonthPayments(removed, month, usdKrwRate)) +
+      sumPayments(listMonthPayments(added, month, usdKrwRate));
+    cache.set(month, { expenses, totalKrw });
     return totalKrw;
   }
 
-  return function summarizeYear(firstMonth: IsoMonth): YearSummary {
+  return function summarizeYear(
+    expenses: readonly Expense[],
+    firstMonth: IsoMonth
+  ): YearSummary {
     const months = listMonths(firstMonth, 12).map((month) => ({
       month,
-      totalKrw: getMonthTotal(month),
+      totalKrw: getMonthTotal(expenses, month),
     }));
     const totalKrw = months.reduce((total, month) => total + month.totalKrw, 0);
     return { months, totalKrw, averageKrw: Math.round(totalKrw / months.length) };

@@ -1,13 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type TabParamList = {
-  Dashboard: undefined;
-  Expenses: undefined;
-  Calendar: undefined;
-  Analysis: undefined;
-  Settings: undefined;
-};
+export const TAB_NAMES = [
+  'Dashboard',
+  'Expenses',
+  'Calendar',
+  'Analysis',
+  'Settings',
+] as const;
+export type TabName = (typeof TAB_NAMES)[number];
+export type TabParamList = Record<TabName, undefined>;
 
 export type AddExpenseMode = 'presets' | 'manual';
 export type GroupType = 'categories' | 'paymentMethods';

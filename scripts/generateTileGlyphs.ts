@@ -1,7 +1,10 @@
-// Writes the SVG paths of the presets' marks, so that the app bundles only those it uses.
+// Writes the SVG paths of the tiles' glyphs, so that the app bundles only those it uses.
 import { readFileSync, writeFileSync } from 'node:fs';
+import elementToPath from 'element-to-path';
+import { icons as lucideIcons } from 'lucide';
 import { parse as parseFont } from 'opentype.js';
 import * as simpleIcons from 'simple-icons';
+import { CATEGORY_ICON_NAMES, CUSTOM_CATEGORY_ICON_NAME } from '@/data/categories';
 import { type Mark, PRESETS } from '@/data/presetCatalog';
 
 const VIEW_BOX_SIZE = 24;
@@ -29,13 +32,37 @@ function getMonogramPath(letters: string): string {
   return font.getPath(letters, centeredX, centeredY, fontSize).toPathData(2);
 }
 
-function collectPaths(type: Mark['type'], getPath: (value: string) => string) {
-  const marks = PRESETS.map(({ mark }) => mark).filter((mark) => mark.type === type);
-  return Object.fromEntries(marks.map(({ value }) => [value, getPath(value)]));
+function getIconPath(iconName: string): string {
+  const icon = Object.entries(lucideIcons).find(
+    ([exportName]) => exportName.toLowerCase() === iconName.replaceAll('-', '')
+  );
+  if (!icon) throw new Error(`lucide has no icon "${iconName}"`);
+  const [, elements] = icon;
+  return (
+    elements
+      .map(([name, attributes]) => elementToPath({ name, attributes }))
+      // A leading relative move counts from the origin, not from the previous element.
+      .map((path) => path.replace(/^m/, 'M0 0m'))
+      .join('')
+  );
 }
 
+function listMarkValues(type: Mark['type']): string[] {
+  return PRESETS.filter(({ mark }) => mark.type === type).map(({ mark }) => mark.value);
+}
+
+function collectPaths(values: string[], getPath: (value: string) => string) {
+  return Object.fromEntries(values.map((value) => [value, getPath(value)]));
+}
+
+const iconNames = [
+  ...listMarkValues('icon'),
+  ...CATEGORY_ICON_NAMES.values(),
+  CUSTOM_CATEGORY_ICON_NAME,
+];
 const glyphs = {
-  brand: collectPaths('brand', getBrandPath),
-  monogram: collectPaths('monogram', getMonogramPath),
+  brand: collectPaths(listMarkValues('brand'), getBrandPath),
+  monogram: collectPaths(listMarkValues('monogram'), getMonogramPath),
+  icon: collectPaths(iconNames, getIconPath),
 };
 writeFileSync('data/tileGlyphs.json', `${JSON.stringify(glyphs, null, 2)}\n`);

@@ -1,3 +1,4 @@
+// Each weight is its own family, because Android does not group fonts loaded at run time.
 export const FONT_FAMILIES = {
   regular: 'Pretendard-Regular',
   semibold: 'Pretendard-SemiBold',

@@ -4,20 +4,11 @@ import { createFont, createTamagui } from '@tamagui/core';
 import { PALETTES } from '@/theme/colors';
 import { FONT_FAMILIES } from '@/theme/fonts';
 
-// Each weight is its own family, because Android does not group fonts loaded at run time.
-function createWeightFont(family: string) {
-  return createFont({ family, size: { body: 15 } });
-}
-
 export const tamaguiConfig = createTamagui({
   animations,
   tokens,
   themes: PALETTES,
-  fonts: {
-    body: createWeightFont(FONT_FAMILIES.regular),
-    strong: createWeightFont(FONT_FAMILIES.semibold),
-    heading: createWeightFont(FONT_FAMILIES.bold),
-  },
+  fonts: { body: createFont({ family: FONT_FAMILIES.regular, size: { body: 15 } }) },
   settings: {
     ...settings,
     styleCompat: 'react-native',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { TabPreloader } from '@/app/TabPreloader';
+import { Preloader } from '@/app/Preloader';
 import { IconButton } from '@/components/button/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
@@ -30,7 +30,7 @@ export function DashboardScreen() {
       </TabHeader>
       <Dashboard />
       <AddExpenseButton />
-      <TabPreloader />
+      <Preloader />
     </Screen>
   );
 }

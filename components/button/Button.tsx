@@ -20,7 +20,7 @@ export function Button({ tone = 'primary', ...touchableProps }: ButtonProps) {
       {...touchableProps}
       style={[styles.button, { backgroundColor: colors[background] }]}
     >
-      <Text variant="bodyStrong" fontSize={16} color={text} textAlign="center">
+      <Text variant="button" color={text} textAlign="center">
         {touchableProps.label}
       </Text>
     </Touchable>

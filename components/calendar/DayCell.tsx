@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import { Touchable } from '@/components/button/Touchable';
-import { DayDots, type DayMarks } from '@/components/calendar/DayDots';
+import { DayDots } from '@/components/calendar/DayDots';
 import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -15,7 +15,14 @@ import { GRID_MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme/metrics';
 
 /** A seventh, rounded down so that floating-point error cannot wrap Saturday. */
 export const DAY_WIDTH_PERCENT = 14.28;
+export const MAX_DOT_COUNT = 3;
 const CIRCLE_SIZE = 34;
+
+export interface DayMarks {
+  paymentCount: number;
+  /** At most `MAX_DOT_COUNT`. */
+  dotColors: string[];
+}
 
 interface DayCellProps {
   date: IsoDate;
@@ -32,6 +39,7 @@ function DayCellView({ date, isSelected, disabled, marks, onSelect }: DayCellPro
   const isToday = useToday() === date;
   const day = getDayOfMonth(date);
   const count = marks?.paymentCount ?? 0;
+  const hiddenCount = count - MAX_DOT_COUNT;
   const unselectedColor = isToday ? 'accentText' : 'text';
   const label = joinLabels(
     String(day),
@@ -47,7 +55,7 @@ function DayCellView({ date, isSelected, disabled, marks, onSelect }: DayCellPro
       label={label}
       disabled={disabled}
       onPress={() => onSelect(date)}
-      style={styles.cell}
+      style={[styles.cell, marks && styles.markedCell]}
     >
       <View
         style={[
@@ -64,7 +72,15 @@ function DayCellView({ date, isSelected, disabled, marks, onSelect }: DayCellPro
           {day}
         </Text>
       </View>
-      {marks && <DayDots {...marks} />}
+      {marks && count > 0 && <DayDots colors={marks.dotColors} />}
+      {hiddenCount > 0 && (
+        <Text
+          variant="smallStrong"
+          color="muted"
+          allowFontScaling={false}
+          style={styles.hiddenCount}
+        >{`+${hiddenCount}`}</Text>
+      )}
     </Touchable>
   );
 }
@@ -90,6 +106,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingTop: 4,
   },
+  markedCell: { minHeight: 51 },
+  hiddenCount: { fontSize: 10, lineHeight: 12 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

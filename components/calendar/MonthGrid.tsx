@@ -1,7 +1,6 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
-import { DAY_WIDTH_PERCENT, DayCell } from '@/components/calendar/DayCell';
-import type { DayMarks } from '@/components/calendar/DayDots';
+import { DAY_WIDTH_PERCENT, DayCell, type DayMarks } from '@/components/calendar/DayCell';
 import { Text } from '@/components/Text';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import {

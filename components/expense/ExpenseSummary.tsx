@@ -25,9 +25,7 @@ export function ExpenseSummary({
 }: ExpenseSummaryProps) {
   return (
     <View style={styles.row}>
-      <View style={isDimmed && styles.dimmed}>
-        <ExpenseTile expense={expense} />
-      </View>
+      <ExpenseTile expense={expense} isDimmed={isDimmed} />
       <View style={styles.content}>
         <View style={styles.nameColumn}>
           <Text
@@ -53,7 +51,6 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: 8,
   },
-  dimmed: { opacity: 0.45 },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
 import type { Money } from '@/lib/model';
 import { formatKrwEstimate, formatMoney } from '@/lib/money';
@@ -7,13 +8,7 @@ import { useSetting } from '@/store/householdContext';
 export function MoneyText({ money, isDimmed }: { money: Money; isDimmed?: boolean }) {
   const usdKrwRate = useSetting('usdKrwRate');
   return (
-    <Text
-      variant="bodyStrong"
-      color={isDimmed ? 'muted' : 'text'}
-      textAlign="right"
-      maxWidth="100%"
-      marginLeft="auto"
-    >
+    <Text variant="bodyStrong" color={isDimmed ? 'muted' : 'text'} style={styles.amount}>
       {formatMoney(money)}
       {money.currency === 'USD' && (
         <Text variant="caption">{` (${formatKrwEstimate(money, usdKrwRate)})`}</Text>
@@ -21,3 +16,7 @@ export function MoneyText({ money, isDimmed }: { money: Money; isDimmed?: boolea
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { textAlign: 'right', maxWidth: '100%', marginLeft: 'auto' },
+});

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Badge, type BadgeProps } from '@/components/Badge';
+import { Badge } from '@/components/Badge';
 import { Touchable } from '@/components/button/Touchable';
 import { ExpenseSummary } from '@/components/expense/ExpenseSummary';
 import { MoneyText } from '@/components/expense/MoneyText';
+import { useCountdownBadge } from '@/components/expense/useCountdownBadge';
 import { Text } from '@/components/Text';
 import { formatMoneyWithKrw } from '@/lib/money';
 import type { Payment } from '@/lib/payments';
@@ -13,18 +14,20 @@ import { useSetting } from '@/store/householdContext';
 // The payment is spread into the props, so that a recomputed equal one skips the render.
 interface PaymentRowProps extends Payment {
   caption: string;
-  badge?: BadgeProps;
+  showsCountdown?: boolean;
 }
 
 /** A row that opens the Detail screen of the payment's expense. */
 export const PaymentRow = memo(function PaymentRow({
   caption,
-  badge,
+  showsCountdown,
   ...payment
 }: PaymentRowProps) {
   const navigation = useNavigation();
   const usdKrwRate = useSetting('usdKrwRate');
-  const { expense } = payment;
+  const getCountdownBadge = useCountdownBadge();
+  const { expense, date } = payment;
+  const badge = showsCountdown ? getCountdownBadge(date) : undefined;
   return (
     <Touchable
       label={joinLabels(

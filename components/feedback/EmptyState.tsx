@@ -1,6 +1,7 @@
 import { View } from '@tamagui/core';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -59,16 +60,10 @@ export function EmptyState({
           <BrandMark size={illustrationSize * 0.65} />
         )}
       </View>
-      <Text
-        variant="section"
-        fontSize={20}
-        role="heading"
-        aria-level={2}
-        textAlign="center"
-      >
+      <Text variant="subtitle" role="heading" aria-level={2} textAlign="center">
         {title}
       </Text>
-      <Text color="muted" textAlign="center" maxWidth={270}>
+      <Text color="muted" textAlign="center" style={styles.message}>
         {message}
       </Text>
       <View alignSelf="stretch" gap={10} marginTop={14}>
@@ -77,3 +72,5 @@ export function EmptyState({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ message: { maxWidth: 270 } });

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
 
 export function FieldError({ message }: { message?: string | null }) {
@@ -9,8 +9,10 @@ export function FieldError({ message }: { message?: string | null }) {
 
   if (!message) return null;
   return (
-    <Text variant="caption" color="danger" role="alert" paddingBottom={8}>
+    <Text variant="caption" color="danger" role="alert" style={styles.message}>
       {message}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ message: { paddingBottom: 8 } });

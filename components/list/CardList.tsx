@@ -1,32 +1,82 @@
-import { type ReactNode, useCallback } from 'react';
+import {
+  createContext,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useMemo,
+} from 'react';
 import { ScreenList, type ScreenListProps } from '@/components/layout/ScreenList';
-import { ListCell } from '@/components/list/ListCell';
+import { ListCell, type ListCellProps } from '@/components/list/ListCell';
 
-interface CardListProps<Item> extends Omit<ScreenListProps<Item>, 'renderItem' | 'data'> {
-  data: readonly Item[];
+// The header is the list's first item. FlashList does not count a ListHeaderComponent
+// towards the viewport, and would render a screenful of invisible rows below a tall one.
+const HEADER = 'header';
+
+// A context keeps `renderItem` stable, so that a new header does not render the rows again.
+const HeaderContext = createContext<ReactNode>(null);
+
+function Header() {
+  return use(HeaderContext);
+}
+
+interface CardListRowProps<Item> extends Omit<ListCellProps, 'children'> {
+  item: Item;
+  renderRow: (item: Item) => ReactNode;
+}
+
+function CardListRowView<Item>({
+  item,
+  renderRow,
+  ...cellProps
+}: CardListRowProps<Item>) {
+  return <ListCell {...cellProps}>{renderRow(item)}</ListCell>;
+}
+
+// The cast keeps the type parameter, which memo drops.
+const CardListRow = memo(CardListRowView) as typeof CardListRowView;
+
+interface CardListProps<Item>
+  extends Pick<ScreenListProps<Item>, 'scrollResetKey' | 'drawDistance'> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
   /** With a stable identity, only changed rows render again. */
   renderRow: (item: Item) => ReactNode;
+  header: ReactElement;
   isFullWidth?: boolean;
 }
 
-/** A virtualized list whose rows form one card. */
-export function CardList<Item>({
+/** A virtualized list whose rows form one card below a header. */
+export function CardList<Item extends object>({
+  items,
+  getKey,
   renderRow,
+  header,
   isFullWidth,
   ...listProps
 }: CardListProps<Item>) {
-  const lastIndex = listProps.data.length - 1;
-  const renderItem = useCallback(
-    ({ item, index }: { item: Item; index: number }) => (
-      <ListCell
-        isFullWidth={isFullWidth}
-        isFirst={index === 0}
-        isLast={index === lastIndex}
-      >
-        {renderRow(item)}
-      </ListCell>
-    ),
-    [renderRow, isFullWidth, lastIndex]
+  const data = useMemo(() => [HEADER, ...items] as const, [items]);
+  return (
+    <HeaderContext value={header}>
+      <ScreenList<Item | typeof HEADER>
+        {...listProps}
+        data={data}
+        getItemType={(item) => (item === HEADER ? HEADER : 'row')}
+        keyExtractor={(item) => (item === HEADER ? HEADER : `row:${getKey(item)}`)}
+        renderItem={({ item, index }) =>
+          item === HEADER ? (
+            <Header />
+          ) : (
+            <CardListRow
+              item={item}
+              renderRow={renderRow}
+              isFullWidth={isFullWidth}
+              isFirst={index === 1}
+              isLast={index === items.length}
+            />
+          )
+        }
+      />
+    </HeaderContext>
   );
-  return <ScreenList {...listProps} renderItem={renderItem} />;
 }

@@ -4,7 +4,7 @@ import { Separator } from '@/components/list/Separator';
 import { useColors } from '@/hooks/useColors';
 import { CARD_RADIUS, GUTTER } from '@/theme/metrics';
 
-interface ListCellProps {
+export interface ListCellProps {
   isFirst: boolean;
   isLast: boolean;
   /** Leaves the horizontal padding to the child. */
@@ -24,7 +24,7 @@ export function ListCell({ isFirst, isLast, isFullWidth, children }: ListCellPro
         isLast && styles.last,
       ]}
     >
-      {!isFirst && <Separator marginHorizontal={isFullWidth ? GUTTER : 0} />}
+      {!isFirst && <Separator inset={isFullWidth ? GUTTER : 0} />}
       {children}
     </View>
   );

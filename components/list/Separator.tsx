@@ -1,3 +1,11 @@
-import { styled, View } from '@tamagui/core';
+import { View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
 
-export const Separator = styled(View, { height: 1, backgroundColor: 'hairline' });
+export function Separator({ inset }: { inset?: number }) {
+  const colors = useColors();
+  return (
+    <View
+      style={{ height: 1, marginHorizontal: inset, backgroundColor: colors.hairline }}
+    />
+  );
+}

@@ -1,6 +1,7 @@
 import { XStack } from '@tamagui/stacks';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Touchable } from '@/components/button/Touchable';
 import { ColorDot } from '@/components/ColorDot';
 import { Icon } from '@/components/Icon';
@@ -22,7 +23,7 @@ export function SliceRow({ slice, children }: { slice: Slice; children?: ReactNo
           <Text flexShrink={1}>
             {slice.label} <Text variant="caption">{slice.shareLabel}</Text>
           </Text>
-          <Text variant="bodyStrong" marginLeft="auto">
+          <Text variant="bodyStrong" style={styles.amount}>
             {slice.valueLabel}
           </Text>
         </SplitRow>
@@ -32,3 +33,5 @@ export function SliceRow({ slice, children }: { slice: Slice; children?: ReactNo
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ amount: { marginLeft: 'auto' } });

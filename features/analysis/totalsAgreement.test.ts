@@ -1,9 +1,8 @@
 import fc from 'fast-check';
-import { groupPaymentsByDate } from '@/features/calendar/calendarDays';
 import { createListEntry, filterEntries } from '@/features/expenses/listEntries';
 import { listDates } from '@/lib/dates';
-import { listMonthPayments } from '@/lib/payments';
-import { createYearSummarizer, sumPayments, sumPaymentsBy } from '@/lib/totals';
+import { getMonthSummary } from '@/lib/monthSummary';
+import { createYearSummarizer, sumPayments } from '@/lib/totals';
 import { EMPTY_FILTERS } from '@/store/viewStore';
 import {
   arbitraryHousehold,
@@ -19,26 +18,20 @@ test('donut, bars, calendar days, trend and filtered list add up to the Dashboar
       arbitraryHousehold,
       arbitraryMonth,
       ({ expenses, settings: { usdKrwRate } }, month) => {
-        const payments = listMonthPayments(expenses, month, usdKrwRate);
-        const paymentsByDate = groupPaymentsByDate(payments);
+        const { totalKrw, paymentsByDate, categoryTotals, methodTotals } =
+          getMonthSummary(expenses, month, usdKrwRate);
         const entries = expenses.map((expense) =>
           createListEntry(expense, { today: '2027-01-07', month, usdKrwRate })
         );
 
         const totals = [
-          sumField(
-            sumPaymentsBy(payments, ({ expense }) => expense.categoryId),
-            'totalKrw'
-          ),
-          sumField(
-            sumPaymentsBy(payments, ({ expense }) => expense.paymentMethodId),
-            'totalKrw'
-          ),
+          sumField(categoryTotals, 'totalKrw'),
+          sumField(methodTotals, 'totalKrw'),
           sumPayments(listDates(month).flatMap((date) => paymentsByDate.get(date) ?? [])),
-          createYearSummarizer(expenses, usdKrwRate)(month).months[0].totalKrw,
+          createYearSummarizer(usdKrwRate)(expenses, month).months[0].totalKrw,
           sumField(filterEntries(entries, { ...EMPTY_FILTERS, month }), 'priceKrw'),
         ];
-        expect(totals).toEqual(totals.map(() => sumPayments(payments)));
+        expect(totals).toEqual(totals.map(() => totalKrw));
       }
     ),
     PROPERTY_OPTIONS

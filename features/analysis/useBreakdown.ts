@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useGroups } from '@/hooks/useGroups';
-import { useMonthPayments } from '@/hooks/useMonthPayments';
+import { useMonthSummary, usePrefetchAdjacentMonths } from '@/hooks/useMonthSummary';
 import type { IsoMonth } from '@/lib/model';
 import { formatKrw } from '@/lib/money';
-import { sumPayments, sumPaymentsBy } from '@/lib/totals';
 import { type ExpenseFilters, replaceFilters } from '@/store/viewStore';
 
 /** One category or payment method in a chart. */
@@ -28,8 +27,12 @@ function formatShare(fraction: number): string {
 export function useBreakdown(month: IsoMonth) {
   const navigation = useNavigation();
   const { getCategory, getPaymentMethod } = useGroups();
-  const payments = useMonthPayments(month);
-  const monthTotalKrw = sumPayments(payments);
+  const {
+    totalKrw: monthTotalKrw,
+    categoryTotals,
+    methodTotals,
+  } = useMonthSummary(month);
+  usePrefetchAdjacentMonths(month);
 
   function createSlice(
     {
@@ -56,8 +59,6 @@ export function useBreakdown(month: IsoMonth) {
     };
   }
 
-  const categoryTotals = sumPaymentsBy(payments, ({ expense }) => expense.categoryId);
-  const methodTotals = sumPaymentsBy(payments, ({ expense }) => expense.paymentMethodId);
   return {
     monthTotalKrw,
     categorySlices: categoryTotals.map((total) =>

@@ -1,78 +1,32 @@
 import { View } from '@tamagui/core';
-import { XStack } from '@tamagui/stacks';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useDeferredValue, useMemo } from 'react';
-import { PillButton } from '@/components/button/PillButton';
-import { type DayMarks, MAX_DOT_COUNT } from '@/components/calendar/DayDots';
+import { type DayMarks, MAX_DOT_COUNT } from '@/components/calendar/DayCell';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { PaymentRow } from '@/components/expense/PaymentRow';
 import { EmptyCard } from '@/components/feedback/EmptyCard';
 import { Card } from '@/components/layout/Card';
-import { SplitRow } from '@/components/layout/SplitRow';
 import { CardList } from '@/components/list/CardList';
-import { Text } from '@/components/Text';
 import { CategoryLegend } from '@/features/calendar/CategoryLegend';
-import { groupPaymentsByDate } from '@/features/calendar/calendarDays';
+import { DayHeader } from '@/features/calendar/DayHeader';
 import { useCalendarSelection } from '@/features/calendar/useCalendarSelection';
-import { useDateFormat } from '@/hooks/useDateFormat';
 import { useCategoryColors, useGroups } from '@/hooks/useGroups';
-import { useMonthPayments } from '@/hooks/useMonthPayments';
-import { useToday } from '@/hooks/useToday';
+import { useMonthSummary, usePrefetchAdjacentMonths } from '@/hooks/useMonthSummary';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Expense, IsoDate } from '@/lib/model';
-import { formatKrw } from '@/lib/money';
-import { comparePayments, type Payment } from '@/lib/payments';
-import { sumPayments } from '@/lib/totals';
-import { setCalendarDate, setCalendarMonth } from '@/store/viewStore';
-import { CARD_GAP, MIN_TOUCH_SIZE } from '@/theme/metrics';
+import { comparePayments } from '@/lib/payments';
+import { setCalendarDate } from '@/store/viewStore';
+import { CARD_GAP } from '@/theme/metrics';
 
-/** Small, because every tap on a day replaces all rendered rows. */
-const DRAW_DISTANCE = 30;
-/** The rows that fit below the grid on a phone. */
-const VISIBLE_ROW_COUNT = 4;
-
-function DayHeader({ date, payments }: { date: IsoDate; payments: Payment[] }) {
-  const { t } = useTranslation();
-  const { formatDate } = useDateFormat();
-  const isToday = useToday() === date;
-  return (
-    <SplitRow minHeight={MIN_TOUCH_SIZE} paddingHorizontal={2}>
-      <XStack alignItems="center" flexWrap="wrap" flexShrink={1} columnGap={10}>
-        <Text variant="section" role="heading" aria-level={2}>
-          {formatDate(date, 'weekdayMonthDay')}
-        </Text>
-        {!isToday && (
-          <PillButton
-            tone="tinted"
-            leadingIcon={Undo2}
-            label={t('calendar.backToToday')}
-            onPress={() => setCalendarMonth(null)}
-          />
-        )}
-      </XStack>
-      {payments.length > 0 && (
-        <Text variant="section" testID="day-total">
-          {formatKrw(sumPayments(payments))}
-        </Text>
-      )}
-    </SplitRow>
-  );
-}
+/** Only visible rows are rendered, because every tap on a day replaces them all. */
+const DRAW_DISTANCE = 0;
 
 export function PaymentCalendar() {
   const { t } = useTranslation();
   const { getCategory, getPaymentMethod } = useGroups();
   const getCategoryColor = useCategoryColors();
   const { month, date: selectedDate } = useCalendarSelection();
-  const monthPayments = useMonthPayments(month);
-  const paymentsByDate = useMemo(
-    () => groupPaymentsByDate(monthPayments),
-    [monthPayments]
-  );
+  const { paymentsByDate, categoryTotals } = useMonthSummary(month);
+  usePrefetchAdjacentMonths(month);
   const dayPayments = [...(paymentsByDate.get(selectedDate) ?? [])].sort(comparePayments);
-
-  // After a change of day, the off-screen rows follow in a second render.
-  const isDateSettled = useDeferredValue(selectedDate) === selectedDate;
 
   function getMarks(date: IsoDate): DayMarks {
     const payments = paymentsByDate.get(date) ?? [];
@@ -91,13 +45,13 @@ export function PaymentCalendar() {
 
   return (
     <CardList
-      data={isDateSettled ? dayPayments : dayPayments.slice(0, VISIBLE_ROW_COUNT)}
+      items={dayPayments}
       drawDistance={DRAW_DISTANCE}
-      keyExtractor={({ expense }) => expense.id}
+      getKey={({ expense }) => expense.id}
       renderRow={(payment) => (
         <PaymentRow {...payment} caption={getCaption(payment.expense)} />
       )}
-      ListHeaderComponent={
+      header={
         <View gap={CARD_GAP} paddingBottom={6}>
           <Card paddingHorizontal={6} paddingVertical={8}>
             <MonthGrid
@@ -107,11 +61,13 @@ export function PaymentCalendar() {
               getMarks={getMarks}
             />
           </Card>
-          <CategoryLegend payments={monthPayments} />
-          <DayHeader date={selectedDate} payments={dayPayments} />
+          <CategoryLegend categoryIds={categoryTotals.map(({ key }) => key)} />
+          <View gap={6}>
+            <DayHeader date={selectedDate} payments={dayPayments} />
+            {dayPayments.length === 0 && <EmptyCard message={t('calendar.noPayments')} />}
+          </View>
         </View>
       }
-      ListEmptyComponent={<EmptyCard message={t('calendar.noPayments')} />}
     />
   );
 }

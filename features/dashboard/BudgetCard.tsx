@@ -10,16 +10,20 @@ import { LinkRow } from '@/components/list/LinkRow';
 import { RowGroup } from '@/components/list/RowGroup';
 import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
+import { useMonthSummary } from '@/hooks/useMonthSummary';
+import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
+import { getMonth } from '@/lib/dates';
 import { formatKrw } from '@/lib/money';
 import { joinLabels } from '@/lib/text';
 import { useSetting } from '@/store/householdContext';
 import { setBudgetSheetOpen } from '@/store/viewStore';
 
-export function BudgetCard({ spentKrw }: { spentKrw: number }) {
+export function BudgetCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
+  const spentKrw = useMonthSummary(getMonth(useToday())).totalKrw;
   const budgetKrw = useSetting('monthlyBudgetKrw');
 
   function openBudget() {

@@ -9,11 +9,7 @@ import { UpcomingPayments } from '@/features/dashboard/UpcomingPayments';
 import { NoExpenses } from '@/features/expenses/NoExpenses';
 import { PermissionBanner } from '@/features/reminders/PermissionBanner';
 import { useAreRemindersBlocked } from '@/features/reminders/useReminderStatus';
-import { useMonthPayments } from '@/hooks/useMonthPayments';
-import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
-import { getMonth } from '@/lib/dates';
-import { sumPayments } from '@/lib/totals';
 import { useExpenses, useHasExpenses } from '@/store/householdContext';
 
 function MissingAmountNotice() {
@@ -39,18 +35,13 @@ function MissingAmountNotice() {
 export function Dashboard() {
   const hasExpenses = useHasExpenses();
   const areRemindersBlocked = useAreRemindersBlocked();
-  const payments = useMonthPayments(getMonth(useToday()));
 
   return (
     <ScreenScrollView>
       {areRemindersBlocked && <PermissionBanner />}
-      {hasExpenses ? (
-        <SummaryCarousel payments={payments} />
-      ) : (
-        <MonthTotalCard payments={payments} />
-      )}
+      {hasExpenses ? <SummaryCarousel /> : <MonthTotalCard />}
       <MissingAmountNotice />
-      <BudgetCard spentKrw={sumPayments(payments)} />
+      <BudgetCard />
       {hasExpenses ? <UpcomingPayments /> : <NoExpenses />}
     </ScreenScrollView>
   );

@@ -6,16 +6,16 @@ import { Text } from '@/components/Text';
 import { useCardInnerWidth } from '@/hooks/useContentWidth';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useGroups } from '@/hooks/useGroups';
+import { useMonthSummary } from '@/hooks/useMonthSummary';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
+import { getMonth } from '@/lib/dates';
 import { formatKrw } from '@/lib/money';
-import type { Payment } from '@/lib/payments';
 import { joinLabels } from '@/lib/text';
-import { sumPayments, sumPaymentsBy } from '@/lib/totals';
+import { type GroupTotal, sumPayments } from '@/lib/totals';
 
-function CategoryBar({ payments }: { payments: Payment[] }) {
+function CategoryBar({ totals }: { totals: GroupTotal<string>[] }) {
   const { getCategory } = useGroups();
-  const totals = sumPaymentsBy(payments, ({ expense }) => expense.categoryId);
   const label = joinLabels(
     ...totals.map(
       ({ key, totalKrw }) => `${getCategory(key).label} ${formatKrw(totalKrw)}`
@@ -36,12 +36,12 @@ function CategoryBar({ payments }: { payments: Payment[] }) {
   );
 }
 
-/** `payments` are those of the current month. */
-export function MonthTotalCard({ payments }: { payments: Payment[] }) {
+export function MonthTotalCard() {
   const { t } = useTranslation();
   const today = useToday();
   const { formatDate } = useDateFormat();
   const innerWidth = useCardInnerWidth();
+  const { payments, totalKrw, categoryTotals } = useMonthSummary(getMonth(today));
   const remainingKrw = sumPayments(payments.filter(({ date }) => date >= today));
 
   return (
@@ -49,12 +49,12 @@ export function MonthTotalCard({ payments }: { payments: Payment[] }) {
       <View style={styles.heading}>
         <Text color="muted">{formatDate(today, 'monthYear')}</Text>
         <FittedText testID="month-total" fontSize={36} maxWidth={innerWidth}>
-          {formatKrw(sumPayments(payments))}
+          {formatKrw(totalKrw)}
         </FittedText>
       </View>
       {payments.length > 0 && (
         <>
-          <CategoryBar payments={payments} />
+          <CategoryBar totals={categoryTotals} />
           <SplitRow>
             <Text variant="caption">
               {t('common.paymentCount', { count: payments.length })}

@@ -18,7 +18,6 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { useYearSummary } from '@/hooks/useYearSummary';
 import { getMonth } from '@/lib/dates';
 import { formatKrw } from '@/lib/money';
-import type { Payment } from '@/lib/payments';
 import { GUTTER, MIN_TOUCH_SIZE } from '@/theme/metrics';
 
 type Page = 'month' | 'forecast';
@@ -50,7 +49,7 @@ function ForecastCard({ showsChart }: { showsChart: boolean }) {
   );
 }
 
-export function SummaryCarousel({ payments }: { payments: Payment[] }) {
+export function SummaryCarousel() {
   const { t } = useTranslation();
   const colors = useColors();
   const width = useContentWidth() + 2 * GUTTER;
@@ -78,7 +77,7 @@ export function SummaryCarousel({ payments }: { payments: Payment[] }) {
         }
       >
         {page === 'month' ? (
-          <MonthTotalCard payments={payments} />
+          <MonthTotalCard />
         ) : (
           <ForecastCard showsChart={isForecastInView} />
         )}

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { PaymentRow } from '@/components/expense/PaymentRow';
-import { useCountdownBadge } from '@/components/expense/useCountdownBadge';
 import { EmptyCard } from '@/components/feedback/EmptyCard';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { RowGroup } from '@/components/list/RowGroup';
@@ -15,7 +14,6 @@ const UPCOMING_COUNT = 5;
 export function UpcomingPayments() {
   const { t } = useTranslation();
   const { formatNearDate } = useDateFormat();
-  const getCountdownBadge = useCountdownBadge();
   const expenses = useExpenses();
   const today = useToday();
   const usdKrwRate = useSetting('usdKrwRate');
@@ -36,7 +34,7 @@ export function UpcomingPayments() {
               key={`${payment.expense.id}:${payment.date}`}
               {...payment}
               caption={formatNearDate(payment.date, 'weekdayMonthDay')}
-              badge={getCountdownBadge(payment.date)}
+              showsCountdown
             />
           ))}
         </RowGroup>

@@ -1,4 +1,5 @@
 import { View } from '@tamagui/core';
+import { StyleSheet } from 'react-native';
 import { ExpenseTile } from '@/components/expense/ExpenseTile';
 import { StatusBadge } from '@/components/expense/StatusBadge';
 import { FittedText } from '@/components/FittedText';
@@ -40,8 +41,7 @@ export function DetailHeader({ expense, nextPayment }: DetailHeaderProps) {
         role="heading"
         aria-level={1}
         textAlign="center"
-        marginTop={8}
-        maxWidth="100%"
+        style={styles.name}
       >
         {expense.name}
       </Text>
@@ -55,10 +55,15 @@ export function DetailHeader({ expense, nextPayment }: DetailHeaderProps) {
           {formatKrwEstimate(price, usdKrwRate)}
         </Text>
       )}
-      <Text color="muted" textAlign="center" marginBottom={4}>
+      <Text color="muted" textAlign="center" style={styles.summary}>
         {summaryParts.join(' · ')}
       </Text>
       <StatusBadge status={getExpenseStatus(expense, nextPayment, today)} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { marginTop: 8, maxWidth: '100%' },
+  summary: { marginBottom: 4 },
+});

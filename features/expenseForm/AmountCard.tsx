@@ -55,9 +55,8 @@ export function AmountCard({ autoFocus }: { autoFocus: boolean }) {
         <Text
           aria-hidden
           allowFontScaling={false}
-          fontFamily="heading"
-          fontSize={fontSize}
-          lineHeight={1.25}
+          variant="section"
+          style={{ fontSize, lineHeight: fontSize * 1.25 }}
         >
           {symbol}
         </Text>

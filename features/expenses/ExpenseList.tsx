@@ -67,13 +67,12 @@ export function ExpenseList() {
       />
       <FilterChips />
       <CardList
-        data={entries}
+        items={entries}
         scrollResetKey={JSON.stringify([filters, sortOrder])}
-        keyExtractor={({ expense }) => expense.id}
+        getKey={({ expense }) => expense.id}
         isFullWidth
         renderRow={renderRow}
-        ListHeaderComponent={entries.length > 0 ? summary : null}
-        ListEmptyComponent={NoMatches}
+        header={entries.length > 0 ? summary : <NoMatches />}
       />
       {expenseToDelete && (
         <DeleteExpenseSheet

@@ -1,44 +1,28 @@
 import type { ExpenseListEntry } from '@/features/expenses/listEntries';
 import type { SortOrder } from '@/store/viewStore';
 
-/** Entries are ordered by `text`, then by `number`, both ascending. */
-interface SortKey {
-  text: string;
-  number: number;
+type EntryComparator = (first: ExpenseListEntry, second: ExpenseListEntry) => number;
+
+function compareText(first: string, second: string): number {
+  if (first < second) return -1;
+  return first === second ? 0 : 1;
 }
 
-/** Unfinished drafts come first, then payment dates, then paused and finished expenses. */
-function getNextPaymentSortText({ date, status }: ExpenseListEntry): string {
-  if (status === 'needsAmount') return '0000';
-  return date ?? (status === 'paused' ? '9998' : '9999');
-}
-
-const SORT_KEY_GETTERS: Record<SortOrder, (entry: ExpenseListEntry) => SortKey> = {
-  nextPayment: (entry) => ({
-    text: getNextPaymentSortText(entry),
-    number: -entry.priceKrw,
-  }),
-  amountDescending: ({ priceKrw }) => ({ text: '', number: -priceKrw }),
-  amountAscending: ({ price, priceKrw }) => ({
-    text: '',
-    number: price ? priceKrw : Number.MAX_SAFE_INTEGER,
-  }),
-  name: ({ sortableName }) => ({ text: sortableName, number: 0 }),
-  createdAt: ({ expense }) => ({ text: '', number: -Date.parse(expense.createdAt) }),
+const COMPARATORS: Record<SortOrder, EntryComparator> = {
+  nextPayment: (first, second) =>
+    first.sortableDate - second.sortableDate || second.priceKrw - first.priceKrw,
+  amountDescending: (first, second) => second.priceKrw - first.priceKrw,
+  // An expense without an amount comes last here too.
+  amountAscending: (first, second) =>
+    Number(first.price === null) - Number(second.price === null) ||
+    first.priceKrw - second.priceKrw,
+  name: (first, second) => compareText(first.sortableName, second.sortableName),
+  createdAt: (first, second) => second.createdAtMs - first.createdAtMs,
 };
-
-function compareKeys(first: SortKey, second: SortKey): number {
-  if (first.text !== second.text) return first.text < second.text ? -1 : 1;
-  return first.number - second.number;
-}
 
 export function sortEntries(
   entries: readonly ExpenseListEntry[],
   sortOrder: SortOrder
 ): ExpenseListEntry[] {
-  const getSortKey = SORT_KEY_GETTERS[sortOrder];
-  return entries
-    .map((entry) => ({ entry, key: getSortKey(entry) }))
-    .sort((first, second) => compareKeys(first.key, second.key))
-    .map(({ entry }) => entry);
+  return [...entries].sort(COMPARATORS[sortOrder]);
 }

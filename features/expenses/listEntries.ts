@@ -19,6 +19,8 @@ export interface ExpenseListEntry {
   priceKrw: number;
   searchText: string;
   sortableName: string;
+  sortableDate: number;
+  createdAtMs: number;
 }
 
 interface EntryOptions {
@@ -41,6 +43,13 @@ function toSortableName(name: string): string {
   return name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 }
 
+/** Drafts come first, then payment dates, then paused and finished expenses. */
+function toSortableDate(date: IsoDate | null, status: ExpenseStatus): number {
+  if (status === 'needsAmount') return 0;
+  if (date !== null) return Number(date.replaceAll('-', ''));
+  return status === 'paused' ? 9998_00_00 : 9999_00_00;
+}
+
 export function createListEntry(
   expense: Expense,
   { today, month, usdKrwRate }: EntryOptions
@@ -51,14 +60,18 @@ export function createListEntry(
       ? nextPayment
       : getPayment(expense, getCalendarMonth(toMonthIndex(month)), usdKrwRate);
   const price = payment ?? getRegularPrice(expense, nextPayment, today);
+  const status = getExpenseStatus(expense, nextPayment, today);
+  const date = payment?.date ?? null;
   return {
     expense,
-    status: getExpenseStatus(expense, nextPayment, today),
-    date: payment?.date ?? null,
+    status,
+    date,
     price,
     priceKrw: price ? convertToKrw(price, usdKrwRate) : 0,
     searchText: getSearchText(expense),
     sortableName: toSortableName(expense.name),
+    sortableDate: toSortableDate(date, status),
+    createdAtMs: Date.parse(expense.createdAt),
   };
 }
 

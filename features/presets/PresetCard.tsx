@@ -39,7 +39,7 @@ export const PresetCard = memo(function PresetCard({
       style={[styles.card, { backgroundColor: colors.surface }]}
     >
       <Tile {...preset.mark} size={48} />
-      <Text variant="captionStrong" textAlign="center" marginTop={6} maxWidth="100%">
+      <Text variant="captionStrong" textAlign="center" style={styles.name}>
         {name}
       </Text>
       <Text variant="small" numberOfLines={1}>
@@ -67,4 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: CARD_RADIUS,
   },
   addedMark: { position: 'absolute', top: 5, right: 4 },
+  name: { marginTop: 6, maxWidth: '100%' },
 });

@@ -46,10 +46,10 @@ export function ReminderList() {
 
   return (
     <CardList
-      data={payments}
-      keyExtractor={({ expense }) => expense.id}
+      items={payments}
+      getKey={({ expense }) => expense.id}
       renderRow={(payment) => <ReminderListRow payment={payment} />}
-      ListHeaderComponent={
+      header={
         <View gap={CARD_GAP} paddingBottom={8}>
           <ReminderStatusCard />
           <ReminderSettings />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button/Button';
 import { TextField } from '@/components/form/TextField';
 import { Sheet } from '@/components/sheet/Sheet';
@@ -19,7 +20,7 @@ function DeleteAllForm() {
 
   return (
     <>
-      <Text variant="bodyStrong" aria-hidden marginTop={6}>
+      <Text variant="bodyStrong" aria-hidden style={styles.instruction}>
         {instruction}
       </Text>
       <TextField
@@ -52,3 +53,5 @@ export function DeleteAllSheet({ onClose }: { onClose: () => void }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ instruction: { marginTop: 6 } });

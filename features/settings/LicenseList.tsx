@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { CardList } from '@/components/list/CardList';
 import { LinkRow } from '@/components/list/LinkRow';
 import { Sheet } from '@/components/sheet/Sheet';
@@ -12,8 +13,8 @@ export function LicenseList() {
   return (
     <>
       <CardList
-        data={licenses}
-        keyExtractor={({ name }) => name}
+        items={licenses}
+        getKey={({ name }) => name}
         renderRow={(item) => (
           <LinkRow
             label={item.name}
@@ -21,8 +22,8 @@ export function LicenseList() {
             onPress={() => setSelected(item)}
           />
         )}
-        ListHeaderComponent={
-          <Text variant="caption" paddingHorizontal={4} paddingBottom={12}>
+        header={
+          <Text variant="caption" style={styles.hint}>
             {t('settings.licensesHint')}
           </Text>
         }
@@ -39,3 +40,5 @@ export function LicenseList() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: 4, paddingBottom: 12 } });

@@ -7,6 +7,7 @@ import Info from 'lucide-react-native/icons/info';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { LinkRow } from '@/components/list/LinkRow';
 import { Row } from '@/components/list/Row';
@@ -33,7 +34,7 @@ function Section({ title, children }: { title: string; children: ReactNode }) {
         color="muted"
         role="heading"
         aria-level={2}
-        paddingLeft={4}
+        style={styles.sectionTitle}
       >
         {title}
       </Text>
@@ -125,3 +126,5 @@ export function Settings() {
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({ sectionTitle: { paddingLeft: 4 } });

@@ -16,7 +16,8 @@ export function doubleTextSize() {
     return 2;
   }
 
-  const selector = ':is(.is_Text, input, textarea):not([data-scaled])';
+  // react-native-web marks each outermost text and each input with dir="auto".
+  const selector = ':is([dir="auto"], [dir="auto"] span):not([data-scaled])';
   for (const element of document.querySelectorAll<HTMLElement>(`#root ${selector}`)) {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const scale = getMaxScale(element);
@@ -49,7 +50,7 @@ export function findLayoutDefects(): string[] {
 
   const texts = [
     ...document.querySelectorAll<HTMLElement>(
-      '.is_Text:not(.is_Text *, [aria-hidden="true"] *)'
+      '#root [dir="auto"]:not(input, textarea, [aria-hidden="true"] *)'
     ),
   ]
     .filter(
@@ -61,6 +62,8 @@ export function findLayoutDefects(): string[] {
       rect: getTextRect(element),
       layer: findScrollLayer(element),
     }));
+
+  if (texts.length === 0) throw new Error('The selector matched no text');
 
   for (const [index, { element, rect, layer }] of texts.entries()) {
     const text = element.textContent;
