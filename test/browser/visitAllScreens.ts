@@ -70,6 +70,8 @@ export async function visitAllScreens({ app, t, household, inspectState }: Visit
     await visitScreen('form', t('common.edit'));
     await app.fillField(t('fields.amount'), '17000');
     await visitSheet('sheet-price-change', t('common.save'));
+    await app.selectOption(t('expense.kind.one_time'));
+    await visitSheet('sheet-kind-change', t('common.save'));
     await app.pressButton(t('common.cancel'));
     await app.confirmSheet(t('form.discard'));
     await app.page.getByRole('button', { name: /2027/ }).first().click();
