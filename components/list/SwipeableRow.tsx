@@ -1,21 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import {
-  createContext,
-  memo,
-  type ReactNode,
-  type RefObject,
-  use,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createContext, memo, type ReactNode, use, useEffect, useRef } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { Touchable } from '@/components/button/Touchable';
 import { BUTTON_TONES, type ButtonTone } from '@/components/button/tones';
 import { Icon } from '@/components/Icon';
+import { useSwipeGesture } from '@/components/list/useSwipeGesture';
 import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
 import { GRID_MAX_FONT_SCALE } from '@/theme/metrics';
@@ -50,35 +41,30 @@ function SwipeActionButton({ label, icon, tone, onPress }: SwipeAction) {
   );
 }
 
-// The row's content reaches Swipeable through a context instead of props, so that
-// recycling the row for another item does not rebuild its gestures and animated views.
-const SlotContext = createContext<Partial<Record<'content' | 'actions', ReactNode>>>({});
+// The content reaches the frame through a context instead of props, so that recycling the
+// row for another item does not render the gesture detector and reattach its gesture.
+const ContentContext = createContext<ReactNode>(null);
 
-function Slot({ name }: { name: 'content' | 'actions' }) {
-  return use(SlotContext)[name];
+function Content() {
+  return use(ContentContext);
 }
 
 interface SwipeFrameProps {
-  swipeableRef: RefObject<SwipeableMethods | null>;
-  onSwipedChange: (isSwiped: boolean) => void;
+  gesture: PanGesture;
+  offsetX: SharedValue<number>;
 }
 
-const SwipeFrame = memo(function SwipeFrame({
-  swipeableRef,
-  onSwipedChange,
-}: SwipeFrameProps) {
+const SwipeFrame = memo(function SwipeFrame({ gesture, offsetX }: SwipeFrameProps) {
   const colors = useColors();
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offsetX.get() }],
+  }));
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      renderRightActions={() => <Slot name="actions" />}
-      onSwipeableOpenStartDrag={() => onSwipedChange(true)}
-      onSwipeableClose={() => onSwipedChange(false)}
-      childrenContainerStyle={{ backgroundColor: colors.surface }}
-    >
-      <Slot name="content" />
-    </Swipeable>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <Animated.View style={[{ backgroundColor: colors.surface }, offsetStyle]}>
+        <Content />
+      </Animated.View>
+    </GestureDetector>
   );
 });
 
@@ -88,44 +74,58 @@ interface SwipeableRowProps {
   children: (isSwiped: boolean) => ReactNode;
 }
 
+/** Not ReanimatedSwipeable, which mounts six animated views and two gestures per row. */
 export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps) {
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const { gesture, offsetX, isSwiped, closeRow } = useSwipeGesture(
+    actions.length * ACTION_WIDTH
+  );
   const previousItemIdRef = useRef(itemId);
-  const [isSwiped, setIsSwiped] = useState(false);
 
   useEffect(() => {
     const isRecycled = previousItemIdRef.current !== itemId;
     previousItemIdRef.current = itemId;
-    if (isRecycled && isSwiped) swipeableRef.current?.close();
-  }, [itemId, isSwiped]);
+    if (isRecycled && isSwiped) closeRow();
+  }, [itemId, isSwiped, closeRow]);
 
   function runAction(action: SwipeAction) {
-    swipeableRef.current?.close();
+    closeRow();
     action.onPress();
   }
 
-  // The buttons mount on the first drag, which keeps closed rows cheap to render.
-  const actionButtons = (
-    <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
-      {isSwiped &&
-        actions.map((action) => (
-          <SwipeActionButton
-            key={action.label}
-            {...action}
-            onPress={() => runAction(action)}
-          />
-        ))}
-    </View>
+  // A tap on a swiped row only closes it.
+  const content = (
+    <>
+      {children(isSwiped)}
+      {isSwiped && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={closeRow}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
   );
 
   return (
-    <SlotContext value={{ content: children(isSwiped), actions: actionButtons }}>
-      <SwipeFrame swipeableRef={swipeableRef} onSwipedChange={setIsSwiped} />
-    </SlotContext>
+    <ContentContext value={content}>
+      {isSwiped && (
+        <View style={[StyleSheet.absoluteFill, styles.actions]}>
+          {actions.map((action) => (
+            <SwipeActionButton
+              key={action.label}
+              {...action}
+              onPress={() => runAction(action)}
+            />
+          ))}
+        </View>
+      )}
+      <SwipeFrame gesture={gesture} offsetX={offsetX} />
+    </ContentContext>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
-  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
+  action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 3 },
 });

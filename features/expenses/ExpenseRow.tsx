@@ -75,7 +75,7 @@ export const ExpenseRow = memo(function ExpenseRow({ entry, onDelete }: ExpenseR
     },
   ];
 
-  // A tap on a swiped row only closes it.
+  // The release that ends a swipe is not a tap.
   function handlePress(isSwiped: boolean) {
     if (isSwiped) return;
     if (price) openDetail();

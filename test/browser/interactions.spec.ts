@@ -37,6 +37,15 @@ test.describe('gestures', () => {
     await expect(app.getControl('heading', 'Expenses')).toBeVisible();
   });
 
+  test('a tap on a swiped row only closes it', async ({ app }) => {
+    await app.openTab('Expenses');
+    await swipeLeft(app.getButton('Rent'));
+    await app.getButton('Edit').click({ trial: true });
+    await app.getText('₩300,000').click({ force: true });
+    await expect(app.getButton('Edit')).toHaveCount(0);
+    await expect(app.getControl('heading', 'Expenses')).toBeVisible();
+  });
+
   test('swiping the top card shows the next twelve months', async ({ app }) => {
     await swipeLeft(app.getMonthTotal());
     await expect(app.getText('₩4,800,000')).toBeInViewport();

@@ -1,5 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import { buildExpense, CARD } from '@/test/support/builders';
 import {
   createTestServices,
@@ -63,6 +67,32 @@ test('a bell keeps its stored value when the write fails', async () => {
   await pressControl('switch', 'Reminder for Rent');
   expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
   expect(getControl('switch', 'Reminder for Rent')).toBeChecked();
+});
+
+describe('a row in Expenses', () => {
+  async function dragRow(translationX) {
+    await runAndFlush(() =>
+      fireGestureHandler(getByGestureTestId('row-swipe'), [
+        { translationX: 0 },
+        { translationX: 0 },
+        { translationX, velocityX: 0 },
+        { translationX, velocityX: 0 },
+      ])
+    );
+  }
+
+  beforeEach(() => openTab('Expenses'));
+
+  test('shows its actions after a long drag', async () => {
+    await dragRow(-120);
+    expect(getControl('button', 'Delete')).toBeOnTheScreen();
+  });
+
+  test('closes when it is dragged back', async () => {
+    await dragRow(-120);
+    await dragRow(120);
+    expect(screen.queryByText('Delete')).toBeNull();
+  });
 });
 
 test('a screen reader can delete a row without the swipe', async () => {
