@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { renderScreenLayout } from '@/app/DeferredScreenUpdates';
 import { AddExpenseScreen } from '@/app/screens/AddExpenseScreen';
 import { BackupScreen } from '@/app/screens/BackupScreen';
 import { EditExpenseScreen } from '@/app/screens/EditExpenseScreen';
@@ -24,13 +25,16 @@ export const RootStack = memo(function RootStack() {
       }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="ExpenseDetail" component={ExpenseDetailScreen} />
-      <Stack.Screen name="Reminders" component={RemindersScreen} />
-      <Stack.Screen name="Groups" component={GroupsScreen} />
-      <Stack.Screen name="Backup" component={BackupScreen} />
-      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Group screenLayout={renderScreenLayout}>
+        <Stack.Screen name="ExpenseDetail" component={ExpenseDetailScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
+        <Stack.Screen name="Groups" component={GroupsScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+      </Stack.Group>
       {/* Not `presentation: 'modal'`: on iOS that would cover the sheets and toasts. */}
       <Stack.Group
+        screenLayout={renderScreenLayout}
         screenOptions={{
           animation: reducesMotion ? 'none' : 'slide_from_bottom',
           animationDuration: 260,

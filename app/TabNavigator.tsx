@@ -2,7 +2,7 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { DeferredTabUpdates } from '@/app/DeferredTabUpdates';
+import { renderScreenLayout } from '@/app/DeferredScreenUpdates';
 import { AnalysisScreen } from '@/app/screens/AnalysisScreen';
 import { CalendarScreen } from '@/app/screens/CalendarScreen';
 import { DashboardScreen } from '@/app/screens/DashboardScreen';
@@ -21,9 +21,7 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
-      screenLayout={({ route, children }) => (
-        <DeferredTabUpdates routeKey={route.key}>{children}</DeferredTabUpdates>
-      )}
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Dashboard" component={DashboardScreen} />

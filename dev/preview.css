@@ -8,7 +8,7 @@
 /* A covered screen keeps its size on a phone. At size 0, FlashList renders every row. */
 #root [aria-hidden="true"][style*="display: none"] {
   display: flex !important;
-  content-visibility: hidden;
+  visibility: hidden;
 }
 
 /* Unlike a phone, a browser scrolls `overflow: hidden` to reveal a focused input. */

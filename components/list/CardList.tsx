@@ -56,6 +56,7 @@ export function CardList<Item extends object>({
   ...listProps
 }: CardListProps<Item>) {
   const data = useMemo(() => [HEADER, ...items] as const, [items]);
+  const lastIndex = data.length - 1;
   return (
     <HeaderContext value={header}>
       <ScreenList<Item | typeof HEADER>
@@ -72,7 +73,7 @@ export function CardList<Item extends object>({
               renderRow={renderRow}
               isFullWidth={isFullWidth}
               isFirst={index === 1}
-              isLast={index === items.length}
+              isLast={index === lastIndex}
             />
           )
         }

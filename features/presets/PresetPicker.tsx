@@ -2,14 +2,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/button/Button';
-import { PillButton } from '@/components/button/PillButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SearchField } from '@/components/form/SearchField';
-import { ChipBar } from '@/components/layout/ChipBar';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { useScrollContentStyle } from '@/components/layout/useScrollContentStyle';
-import { PRESET_GROUPS } from '@/data/presetCatalog';
 import { PRESET_CARD_MARGIN, PresetCard } from '@/features/presets/PresetCard';
+import { PresetChips } from '@/features/presets/PresetChips';
 import { listPresets, type PresetChip } from '@/features/presets/presetList';
 import { useAddPreset } from '@/features/presets/useAddPreset';
 import { useContentWidth } from '@/hooks/useContentWidth';
@@ -17,7 +15,6 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { useExpenses } from '@/store/householdContext';
 import { GUTTER } from '@/theme/metrics';
 
-const CHIPS: PresetChip[] = ['popular', ...PRESET_GROUPS];
 const MIN_COLUMN_WIDTH = 96;
 const TABLET_COLUMN_WIDTH = 120;
 
@@ -56,21 +53,10 @@ export function PresetPicker({
   return (
     <>
       <SearchField label={t('presets.search')} query={query} onChange={setQuery} />
-      <ChipBar>
-        {CHIPS.map((chip) => {
-          const isSelected = chip === selectedChip && name === '';
-          return (
-            <PillButton
-              key={chip}
-              role="radio"
-              aria-checked={isSelected}
-              tone={isSelected ? 'primary' : 'secondary'}
-              label={t(`presets.groups.${chip}`)}
-              onPress={() => selectChip(chip)}
-            />
-          );
-        })}
-      </ChipBar>
+      <PresetChips
+        selectedChip={name === '' ? selectedChip : null}
+        onSelect={selectChip}
+      />
       <ScreenList
         data={presets}
         numColumns={columnCount}

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { addDays, toIsoDate } from '@/lib/dates';
+import { memoizeByReference } from '@/lib/memoizeByReference';
 import type { Expense, IsoDate, Settings } from '@/lib/model';
 import {
   comparePayments,
@@ -42,13 +43,13 @@ export function createReminderTiming({ settings, now, announced }: ReminderTimin
   const firstRemindableDate = hasReminderTimePassed ? addDays(tomorrow, 1) : tomorrow;
 
   /** Returns the first unannounced payment whose reminder time is still ahead. */
-  function findRemindablePayment(expense: Expense): Payment | null {
+  const findRemindablePayment = memoizeByReference((expense: Expense) => {
     let payment = findNextPayment(expense, firstRemindableDate, usdKrwRate);
     while (payment && isAnnounced(payment)) {
       payment = findFollowingPayment(payment, usdKrwRate);
     }
     return payment;
-  }
+  });
 
   return {
     getFireTime,
