@@ -1,7 +1,9 @@
 // Collects the licences of the packages whose code, fonts or icons ship in the app.
+
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { dependencies } from '@/package.json';
+import { getBundledPackages } from '@/test/support/phoneBundles';
 
 function readLicenseText(packageDirectory: string): string | undefined {
   const licensePath = [packageDirectory, path.join(packageDirectory, 'dist')]
@@ -19,8 +21,13 @@ function readLicenseText(packageDirectory: string): string | undefined {
   );
 }
 
-const licenses = [...Object.keys(dependencies), 'simple-icons'].sort().map((name) => {
-  const packageDirectory = path.join('node_modules', name);
+// Fonts, glyphs and native code come from packages that need not be in a bundle.
+const directoriesByName = getBundledPackages();
+for (const name of [...Object.keys(dependencies), 'lucide', 'simple-icons']) {
+  directoriesByName.set(name, path.join('node_modules', name));
+}
+
+const licenses = [...directoriesByName].sort().map(([name, packageDirectory]) => {
   const manifest = JSON.parse(
     readFileSync(path.join(packageDirectory, 'package.json'), 'utf8')
   );
