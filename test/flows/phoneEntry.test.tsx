@@ -25,4 +25,6 @@ test('the phone entry starts on real SQL with the Expo services', async () => {
     await screen.findByText('No expenses yet', {}, { timeout: 60_000 })
   ).toBeOnTheScreen();
   expect(setColorScheme).toHaveBeenCalledWith('unspecified');
+  // Cancels the navigator's real timers, which would otherwise fire outside act.
+  screen.unmount();
 });
