@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { useScrollContentStyle } from '@/components/layout/useScrollContentStyle';
 
 // By default FlashList follows the first visible item when the order changes.
@@ -33,7 +34,7 @@ export function ScreenList<Item>({
       drawDistance={DRAW_DISTANCE}
       overrideProps={FIRST_DRAW}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       showsVerticalScrollIndicator={false}
       {...listProps}
     />

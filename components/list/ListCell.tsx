@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Separator } from '@/components/list/Separator';
+import { SEPARATOR_HEIGHT, Separator } from '@/components/list/Separator';
 import { useColors } from '@/hooks/useColors';
 import { CARD_RADIUS, GUTTER } from '@/theme/metrics';
 
@@ -33,6 +33,11 @@ export function ListCell({ isFirst, isLast, isFullWidth, children }: ListCellPro
 const styles = StyleSheet.create({
   clipped: { overflow: 'hidden' },
   padded: { paddingHorizontal: GUTTER },
-  first: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
+  // Keeps all cells equally tall. FlashList misses a one-pixel change and leaves a gap.
+  first: {
+    paddingTop: SEPARATOR_HEIGHT,
+    borderTopLeftRadius: CARD_RADIUS,
+    borderTopRightRadius: CARD_RADIUS,
+  },
   last: { borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
 });

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -6,6 +6,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 const SNAP_ANIMATION = { duration: 180 };
 /** A released row snaps according to where its velocity takes it in this time. */
 const PROJECTION_SECONDS = 0.05;
+
+const swipedRowClosers = new Set<() => void>();
 
 /** Drags a row to the left by up to `openWidth`, and snaps it open or closed. */
 export function useSwipeGesture(openWidth: number) {
@@ -22,6 +24,16 @@ export function useSwipeGesture(openWidth: number) {
       })
     );
   }, [offsetX]);
+
+  // Swiping a row closes the others.
+  useEffect(() => {
+    if (!isSwiped) return;
+    for (const closeOtherRow of swipedRowClosers) closeOtherRow();
+    swipedRowClosers.add(closeRow);
+    return () => {
+      swipedRowClosers.delete(closeRow);
+    };
+  }, [isSwiped, closeRow]);
 
   const gesture = useMemo(
     () =>

@@ -46,6 +46,13 @@ test.describe('gestures', () => {
     await expect(app.getControl('heading', 'Expenses')).toBeVisible();
   });
 
+  test('swiping a second row closes the first', async ({ app }) => {
+    await app.openTab('Expenses');
+    await swipeLeft(app.getButton('Rent'));
+    await swipeLeft(app.getButton('Phone'));
+    await expect(app.getButton('Delete')).toHaveCount(1);
+  });
+
   test('swiping the top card shows the next twelve months', async ({ app }) => {
     await swipeLeft(app.getMonthTotal());
     await expect(app.getText('₩4,800,000')).toBeInViewport();
@@ -113,4 +120,21 @@ test.describe('the form', () => {
     await app.launch();
     await expect(app.getMonthTotal()).toHaveText('₩550,000');
   });
+});
+
+test('the search field keeps its focus when a search scrolls the list back', async ({
+  app,
+  page,
+}) => {
+  const expenses = Array.from({ length: 40 }, (_, index) =>
+    buildExpense({ name: `Bill ${index}` })
+  );
+  await app.launchWith(buildHousehold(expenses));
+  await app.openTab('Expenses');
+  await app.getButton('Bill 0').hover();
+  await page.mouse.wheel(0, 800);
+  await expect(app.getText('40 expenses')).not.toBeInViewport();
+  await app.fillField('Search name or memo', 'b');
+  await expect(app.getText('40 expenses')).toBeInViewport();
+  await expect(app.getControl('textbox', 'Search name or memo')).toBeFocused();
 });

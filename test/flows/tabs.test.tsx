@@ -43,6 +43,16 @@ test('"Set a budget" opens the budget field in Settings', async () => {
   expect(screen.getByText('₩36,500')).toBeOnTheScreen();
 });
 
+test('a hidden tab shows a change that was made in another', async () => {
+  await openTab('Analysis');
+  await openTab('Expenses');
+  await pressButton('Rent');
+  await pressButton('Delete');
+  await pressButton('Delete');
+  await openTab('Analysis');
+  expect(screen.getByTestId('analysis-total')).toHaveTextContent('₩13,500');
+});
+
 test('Expenses offers to clear a search without matches', async () => {
   await openTab('Expenses');
   await fillField('Search name or memo', 'abc213');
