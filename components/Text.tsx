@@ -4,8 +4,8 @@ import {
   StyleSheet,
   type TextStyle,
 } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import type { ColorToken } from '@/theme/colors';
+import { useAppColorScheme } from '@/hooks/useColors';
+import { type ColorToken, PALETTES, type Palette } from '@/theme/colors';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 
 interface TextProps
@@ -29,14 +29,29 @@ export function Text({
   style,
   ...textProps
 }: TextProps) {
-  const textColor = useColors()[color ?? getDefaultColor(variant)];
+  const colorStyle = colorStyles[useAppColorScheme()][color ?? getDefaultColor(variant)];
+  const hasLayout = (flex ?? flexShrink ?? textAlign) !== undefined;
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      style={[styles[variant], { color: textColor, flex, flexShrink, textAlign }, style]}
+      style={[
+        variantStyles[variant],
+        colorStyle,
+        hasLayout && { flex, flexShrink, textAlign },
+        style,
+      ]}
       {...textProps}
     />
   );
 }
 
-const styles = StyleSheet.create(TEXT_STYLES);
+function createColorStyles(palette: Palette): Record<ColorToken, TextStyle> {
+  const entries = Object.entries(palette).map(([token, color]) => [token, { color }]);
+  return StyleSheet.create(Object.fromEntries(entries));
+}
+
+const variantStyles = StyleSheet.create(TEXT_STYLES);
+const colorStyles = {
+  light: createColorStyles(PALETTES.light),
+  dark: createColorStyles(PALETTES.dark),
+};

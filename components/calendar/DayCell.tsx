@@ -16,6 +16,7 @@ import { GRID_MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme/metrics';
 /** A seventh, rounded down so that floating-point error cannot wrap Saturday. */
 export const DAY_WIDTH_PERCENT = 14.28;
 export const MAX_DOT_COUNT = 3;
+export const MARKED_CELL_HEIGHT = 55;
 const CIRCLE_SIZE = 34;
 
 export interface DayMarks {
@@ -106,8 +107,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingTop: 4,
   },
-  markedCell: { minHeight: 51 },
-  hiddenCount: { fontSize: 10, lineHeight: 12 },
+  markedCell: { minHeight: MARKED_CELL_HEIGHT, paddingTop: 2 },
+  hiddenCount: { fontSize: 10, lineHeight: 11 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -21,6 +21,6 @@ export const DayDots = memo(
 );
 
 const styles = StyleSheet.create({
-  dots: { flexDirection: 'row', gap: 3, height: DOT_SIZE, marginTop: 3 },
+  dots: { flexDirection: 'row', gap: 3, height: DOT_SIZE, marginTop: 2 },
   dot: { width: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
 });

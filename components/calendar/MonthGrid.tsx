@@ -1,8 +1,14 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
-import { DAY_WIDTH_PERCENT, DayCell, type DayMarks } from '@/components/calendar/DayCell';
+import {
+  DAY_WIDTH_PERCENT,
+  DayCell,
+  type DayMarks,
+  MARKED_CELL_HEIGHT,
+} from '@/components/calendar/DayCell';
 import { Text } from '@/components/Text';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import {
   getDayOfMonth,
   getFirstDate,
@@ -14,6 +20,9 @@ import {
 import type { IsoDate, IsoMonth } from '@/lib/model';
 import { GRID_MAX_FONT_SCALE } from '@/theme/metrics';
 
+/** Every month is as tall as six weeks, so that the payments below do not jump. */
+const MARKED_GRID_HEIGHT = 6 * MARKED_CELL_HEIGHT;
+
 interface MonthGridProps {
   month: IsoMonth;
   selectedDate: IsoDate | null;
@@ -24,6 +33,7 @@ interface MonthGridProps {
 
 export function MonthGrid({ month, minDate = MIN_DATE, ...props }: MonthGridProps) {
   const { formatDate, formatNarrowWeekday } = useDateFormat();
+  const isShortWindow = useIsShortWindow();
 
   // Keyed by day, so that a month change moves the cells instead of mounting new ones.
   function renderDay(date: IsoDate) {
@@ -54,7 +64,11 @@ export function MonthGrid({ month, minDate = MIN_DATE, ...props }: MonthGridProp
           </Text>
         ))}
       </XStack>
-      <XStack flexWrap="wrap">
+      <XStack
+        flexWrap="wrap"
+        alignContent="space-around"
+        height={props.getMarks && !isShortWindow ? MARKED_GRID_HEIGHT : undefined}
+      >
         <View width={`${getWeekday(getFirstDate(month)) * DAY_WIDTH_PERCENT}%`} />
         {listDates(month).map(renderDay)}
       </XStack>

@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/button/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTranslation } from '@/hooks/useTranslation';
-
-/** In a shorter window, the full illustration pushes a button behind the tab bar. */
-const MIN_FULL_SIZE_HEIGHT = 760;
 
 export function NoExpenses() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   return (
     <EmptyState
-      isCompact={height < MIN_FULL_SIZE_HEIGHT}
+      isCompact={isShortWindow}
       title={t('expenses.emptyTitle')}
       message={t('expenses.emptyMessage')}
     >
