@@ -9,10 +9,7 @@ const PRELOAD_INTERVAL_MS = 400;
 
 /** Metro evaluates a module on first use, which would delay the first form and search. */
 function preloadModules(): void {
-  require('@/features/expenseForm/formSchema');
-  require('@hookform/resolvers/zod');
-  require('react-hook-form');
-  require('es-hangul');
+  require('@/app/preloadedModules');
 }
 
 /** Prepares the other screens one step at a time while the Dashboard is shown. */
