@@ -1,10 +1,9 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
+import { usePrefetch } from '@/hooks/usePrefetch';
 import { addMonths } from '@/lib/dates';
 import type { IsoMonth } from '@/lib/model';
 import { getMonthSummary, type MonthSummary } from '@/lib/monthSummary';
 import { useExpenses, useSetting } from '@/store/householdContext';
-
-const PREFETCH_DELAY_MS = 150;
 
 export function useMonthSummary(month: IsoMonth): MonthSummary {
   const expenses = useExpenses();
@@ -19,11 +18,10 @@ export function useMonthSummary(month: IsoMonth): MonthSummary {
 export function usePrefetchAdjacentMonths(month: IsoMonth): void {
   const expenses = useExpenses();
   const usdKrwRate = useSetting('usdKrwRate');
-  useEffect(() => {
-    const timer = setTimeout(() => {
+  usePrefetch(
+    useCallback(() => {
       getMonthSummary(expenses, addMonths(month, -1), usdKrwRate);
       getMonthSummary(expenses, addMonths(month, 1), usdKrwRate);
-    }, PREFETCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [expenses, month, usdKrwRate]);
+    }, [expenses, month, usdKrwRate])
+  );
 }

@@ -20,9 +20,11 @@ const COMPARATORS: Record<SortOrder, EntryComparator> = {
   createdAt: (first, second) => second.createdAtMs - first.createdAtMs,
 };
 
-export function sortEntries(
-  entries: readonly ExpenseListEntry[],
-  sortOrder: SortOrder
-): ExpenseListEntry[] {
-  return [...entries].sort(COMPARATORS[sortOrder]);
+/** Returns a function that sorts `entries`. It computes each order only once. */
+export function createEntrySorter(entries: readonly ExpenseListEntry[]) {
+  const entriesByOrder: Partial<Record<SortOrder, ExpenseListEntry[]>> = {};
+  return function sortEntries(sortOrder: SortOrder): ExpenseListEntry[] {
+    entriesByOrder[sortOrder] ??= [...entries].sort(COMPARATORS[sortOrder]);
+    return entriesByOrder[sortOrder];
+  };
 }

@@ -1,4 +1,4 @@
-import { sortEntries } from '@/features/expenses/expenseSort';
+import { createEntrySorter } from '@/features/expenses/expenseSort';
 import { createListEntry, filterEntries } from '@/features/expenses/listEntries';
 import { EMPTY_FILTERS } from '@/store/viewStore';
 import { buildExpense, CARD, RATE } from '@/test/support/builders';
@@ -8,7 +8,7 @@ function listNames(fieldsList, filters = {}, sortOrder = 'nextPayment') {
   const entries = fieldsList.map((fields) =>
     createListEntry(buildExpense(fields), options)
   );
-  return filterEntries(sortEntries(entries, sortOrder), {
+  return filterEntries(createEntrySorter(entries)(sortOrder), {
     ...EMPTY_FILTERS,
     ...filters,
   }).map(({ expense }) => expense.name);

@@ -1,15 +1,16 @@
-import { useMemo } from 'react';
-import { sortEntries } from '@/features/expenses/expenseSort';
+import { useCallback, useMemo } from 'react';
+import { createEntrySorter } from '@/features/expenses/expenseSort';
 import {
   createListEntry,
   type ExpenseListEntry,
   filterEntries,
 } from '@/features/expenses/listEntries';
+import { usePrefetch } from '@/hooks/usePrefetch';
 import { useToday } from '@/hooks/useToday';
 import { memoizeByReference } from '@/lib/memoizeByReference';
 import type { Expense } from '@/lib/model';
 import { useExpenses, useSetting } from '@/store/householdContext';
-import type { ExpenseFilters, SortOrder } from '@/store/viewStore';
+import { type ExpenseFilters, SORT_ORDERS, type SortOrder } from '@/store/viewStore';
 
 export function useExpenseEntries(
   filters: ExpenseFilters,
@@ -28,10 +29,15 @@ export function useExpenseEntries(
       ),
     [today, month, usdKrwRate]
   );
-  // Sorting precedes filtering, so that a keystroke in the search field only filters.
-  const sortedEntries = useMemo(
-    () => sortEntries(expenses.map(getEntry), sortOrder),
-    [expenses, getEntry, sortOrder]
+  const sortEntries = useMemo(
+    () => createEntrySorter(expenses.map(getEntry)),
+    [expenses, getEntry]
   );
-  return useMemo(() => filterEntries(sortedEntries, filters), [sortedEntries, filters]);
+  usePrefetch(useCallback(() => SORT_ORDERS.forEach(sortEntries), [sortEntries]));
+
+  // Sorting precedes filtering, so that a keystroke in the search field only filters.
+  return useMemo(
+    () => filterEntries(sortEntries(sortOrder), filters),
+    [sortEntries, sortOrder, filters]
+  );
 }
