@@ -24,7 +24,7 @@ function groupPaymentsByDate(payments: readonly Payment[]): Map<IsoDate, Payment
   return paymentsByDate;
 }
 
-function summarizePayments(payments: Payment[]): MonthSummary {
+export function summarizePayments(payments: Payment[]): MonthSummary {
   return {
     payments,
     totalKrw: sumPayments(payments),

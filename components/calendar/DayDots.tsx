@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
+import { ColorDot } from '@/components/ColorDot';
 
 const DOT_SIZE = 6;
 
 // Keyed by index, so that a month change recolours the dots in place.
 function renderDot(color: string, index: number) {
-  return <View key={index} style={[styles.dot, { backgroundColor: color }]} />;
+  return <ColorDot key={index} color={color} size={DOT_SIZE} />;
 }
 
 export const DayDots = memo(
@@ -22,5 +23,4 @@ export const DayDots = memo(
 
 const styles = StyleSheet.create({
   dots: { flexDirection: 'row', gap: 3, height: DOT_SIZE, marginTop: 2 },
-  dot: { width: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
 });
